@@ -1,0 +1,56 @@
+import { buildingSchema, parseSnapshot, residentSchema, unitSchema } from '@dwira/domain';
+import { getAdminAuth, getAdminFirestore } from './admin.js';
+import { createCallableError } from './callables.js';
+
+/** Returns the uid of `auth` (the `auth` of a callable request), or throws when signed out. */
+export function requireUserId(auth) {
+  if (!auth) {
+    throw createCallableError('unauthenticated', 'sign_in_required', 'request has no ID token');
+  }
+  return auth.uid;
+}
+
+export function assertDeletionNotRequested(resident) {
+  if (resident.deletionRequestedAt) {
+    throw createCallableError(
+      'permission-denied',
+      'deletion_pending',
+      'resident.deletionRequestedAt is set',
+    );
+  }
+}
+
+/** Returns the resident named by the `residentId` claim of `auth`, if linked to the same uid. */
+export async function loadLinkedResident(auth) {
+  const userId = requireUserId(auth);
+  const { residentId } = auth.token;
+  const snapshot = residentId && (await getAdminFirestore().doc(`residents/${residentId}`).get());
+  if (!snapshot || snapshot.get('authUserId') !== userId) {
+    throw createCallableError(
+      'permission-denied',
+      'resident_not_found',
+      'residentId claim does not name a resident with this authUserId',
+    );
+  }
+  return parseSnapshot(residentSchema, snapshot);
+}
+
+/** Returns the resident of `auth` under the same conditions as the Firestore rules. */
+export async function loadActiveResident(auth) {
+  const resident = await loadLinkedResident(auth);
+  assertDeletionNotRequested(resident);
+  return resident;
+}
+
+export async function loadUnitAndBuilding(unitId) {
+  const firestore = getAdminFirestore();
+  const unit = parseSnapshot(unitSchema, await firestore.doc(`units/${unitId}`).get());
+  const buildingSnapshot = await firestore.doc(`buildings/${unit.buildingId}`).get();
+  return { unit, building: parseSnapshot(buildingSchema, buildingSnapshot) };
+}
+
+/** Sets the `residentId` claim of `userId` and keeps the claims that other systems have set. */
+export async function setResidentClaim(userId, residentId) {
+  const { customClaims } = await getAdminAuth().getUser(userId);
+  await getAdminAuth().setCustomUserClaims(userId, { ...customClaims, residentId });
+}
