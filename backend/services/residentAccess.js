@@ -54,3 +54,13 @@ export async function setResidentClaim(userId, residentId) {
   const { customClaims } = await getAdminAuth().getUser(userId);
   await getAdminAuth().setCustomUserClaims(userId, { ...customClaims, residentId });
 }
+
+/** Returns the equivalent of a callable's `auth` for an HTTPS `request`, or null when invalid. */
+export async function verifyBearerToken(request) {
+  const idToken = request.get('Authorization')?.match(/^Bearer (.+)$/)?.[1];
+  if (!idToken) return null;
+  const token = await getAdminAuth()
+    .verifyIdToken(idToken)
+    .catch(() => null);
+  return token && { uid: token.uid, token };
+}
