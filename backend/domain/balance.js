@@ -26,12 +26,17 @@ export function calculateBalance(charges, businessDate) {
   };
 }
 
-/** Returns the cents that were received and are not applied to a charge, at least 0. */
-export function calculateUnappliedCredit(charges, payments) {
+/** Returns the cents received less the cents applied; negative when payment history is missing. */
+export function calculateUnappliedCents(charges, payments) {
   const appliedCents = sumBy(charges, (charge) =>
     isChargeCancelled(charge) ? 0 : charge.paidCents,
   );
-  return Math.max(0, sumPayments(payments) - appliedCents);
+  return sumPayments(payments) - appliedCents;
+}
+
+/** Returns the cents that were received and are not applied to a charge, at least 0. */
+export function calculateUnappliedCredit(charges, payments) {
+  return Math.max(0, calculateUnappliedCents(charges, payments));
 }
 
 /**
