@@ -1,0 +1,124 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { loadOpenedPushIds } from './openedPushIds';
+
+/** The server sends this id as `channel_id`. */
+const ANDROID_CHANNEL_ID = 'default';
+const TOKEN_TIMEOUT_MILLISECONDS = 10_000;
+
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  // Android shows no banner for a silent notification.
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+/** Resolves to the result of `promise`, or to null after TOKEN_TIMEOUT_MILLISECONDS. */
+function limitDuration(promise) {
+  let timer;
+  const timeout = new Promise((resolve) => {
+    timer = setTimeout(() => resolve(null), TOKEN_TIMEOUT_MILLISECONDS);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
+
+function createRegistration(devicePushToken) {
+  return { token: devicePushToken.data, platform: devicePushToken.type };
+}
+
+function getPayload(notification) {
+  const data = notification.request.content.data ?? {};
+  return {
+    targetType: data.targetType || null,
+    targetId: data.targetId || null,
+    notificationId: data.notificationId || null,
+    residentId: data.residentId || null,
+  };
+}
+
+/** Returns the PushService of the phone. Each `on…` method returns an unsubscribe function. */
+export function createPushService() {
+  const openHandlers = new Set();
+  const openedPushIds = loadOpenedPushIds();
+  let hasRequestedPermission = false;
+
+  /** Without a handler, the library keeps `response` as its last response for `onOpen`. */
+  function deliverResponse(response) {
+    if (!response || openHandlers.size === 0) return;
+    Notifications.clearLastNotificationResponse();
+    const pushId = response.notification.request.identifier;
+    if (openedPushIds.has(pushId)) return;
+    openedPushIds.add(pushId);
+    [...openHandlers].forEach((handler) => handler(getPayload(response.notification)));
+  }
+
+  async function getPermissionStatus() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 and later report "denied" before the first request too.
+    const canRequest = status === 'denied' && canAskAgain && !hasRequestedPermission;
+    return canRequest ? 'undetermined' : status;
+  }
+
+  /** Resolves to `{token, platform}`, or to null when push is denied or unavailable. */
+  async function register({ channelName }) {
+    try {
+      if (Platform.OS === 'android') {
+        await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+          name: channelName,
+          importance: Notifications.AndroidImportance.HIGH,
+        });
+      }
+      if ((await getPermissionStatus()) === 'undetermined') {
+        await Notifications.requestPermissionsAsync();
+        hasRequestedPermission = true;
+      }
+      if ((await getPermissionStatus()) !== 'granted') return null;
+      // On iOS this call stays pending while offline. A late token reaches onTokenChange.
+      return await limitDuration(Notifications.getDevicePushTokenAsync().then(createRegistration));
+    } catch {
+      // No Google Play services, no google-services.json or no push entitlement.
+      return null;
+    }
+  }
+
+  /** Never rejects: sign-out must complete offline, where Android cannot delete its token. */
+  async function unregister() {
+    Notifications.clearLastNotificationResponse();
+    await limitDuration(
+      Promise.allSettled([
+        Notifications.dismissAllNotificationsAsync(),
+        Notifications.unregisterForNotificationsAsync(),
+      ]),
+    );
+  }
+
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  Notifications.addNotificationResponseReceivedListener(deliverResponse);
+
+  return {
+    getPermissionStatus,
+    register,
+    unregister,
+    /** `handler` must not call `register`: the library emits this event for each token request. */
+    onTokenChange(handler) {
+      const subscription = Notifications.addPushTokenListener((devicePushToken) =>
+        handler(createRegistration(devicePushToken)),
+      );
+      return () => subscription.remove();
+    },
+    onReceive(handler) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) =>
+        handler(getPayload(notification)),
+      );
+      return () => subscription.remove();
+    },
+    onOpen(handler) {
+      openHandlers.add(handler);
+      deliverResponse(Notifications.getLastNotificationResponse());
+      return () => {
+        openHandlers.delete(handler);
+      };
+    },
+  };
+}
