@@ -18,7 +18,7 @@ function isCalendarDate(date) {
   return !Number.isNaN(epochMilliseconds) && getBusinessDate(epochMilliseconds) === date;
 }
 
-export const calendarDateSchema = v.pipe(v.string(), v.check(isCalendarDate));
+export const calendarDateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));
 export const monthSchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 
 const id = v.pipe(v.string(), v.nonEmpty());

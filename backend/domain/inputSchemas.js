@@ -48,6 +48,7 @@ export const incidentInputSchema = v.object({
     v.string(),
     v.transform((title) => title.replace(/\s+/g, ' ').trim()),
     v.minLength(MIN_INCIDENT_TITLE_LENGTH, 'title_too_short'),
+    v.check((title) => removeInvisibleCharacters(title) !== '', 'title_too_short'),
     v.maxLength(MAX_INCIDENT_TITLE_LENGTH, 'title_too_long'),
   ),
   description: v.pipe(
