@@ -11,6 +11,7 @@ import {
 import { describe, expect, test } from 'vitest';
 import { writeDocuments } from '../../../dev/testing/emulatorData.js';
 import { buildIncidentPhoto } from '../../../dev/testing/photoBuilders.js';
+import { deleteExpiredOrphanPhotos } from '../../services/photos/orphanPhotos.js';
 import { writeIncident } from './residentWrites.js';
 import { createResident, isAllowed } from './rulesEnvironment.js';
 
@@ -138,5 +139,20 @@ describe('photoUrls', () => {
     const { incidentId, photoUrls } = await issuePhotos(1, { createdAt });
 
     expect(await canCreate({ photoUrls }, incidentId)).toBe(expected);
+  });
+
+  test('a create that races the deletion of its photo is refused', async () => {
+    const now = new Date();
+    const { incidentId, photoUrls } = await issuePhotos(1, {
+      createdAt: new Date(now - ORPHAN_PHOTO_RETENTION_DAYS * MILLISECONDS_PER_DAY),
+      orphanCheckAt: now,
+    });
+
+    const [isCreated, deletedCount] = await Promise.all([
+      canCreate({ photoUrls }, incidentId),
+      deleteExpiredOrphanPhotos(now),
+    ]);
+
+    expect({ isCreated, deletedCount }).toEqual({ isCreated: false, deletedCount: 1 });
   });
 });
