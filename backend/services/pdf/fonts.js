@@ -20,8 +20,17 @@ export const FONTS = {
   },
 };
 
+function listFamilyEntries(family) {
+  const font = FONTS[family].regular;
+  return font.characterSet
+    .filter((codePoint) => font.hasGlyphForCodePoint(codePoint))
+    .map((codePoint) => [String.fromCodePoint(codePoint), family]);
+}
+
+// The latin entries come last, so they replace the Latin glyphs of the arabic family.
+const FAMILY_BY_CHARACTER = new Map(['arabic', 'latin'].flatMap(listFamilyEntries));
+
 /** Returns the key of FONTS that has a glyph for `character`. The latin family covers Cyrillic. */
 export function findFontFamily(character) {
-  const codePoint = character.codePointAt(0);
-  return Object.keys(FONTS).find((family) => FONTS[family].regular.hasGlyphForCodePoint(codePoint));
+  return FAMILY_BY_CHARACTER.get(character);
 }
