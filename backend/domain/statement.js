@@ -1,7 +1,12 @@
-import { selectBalanceCharges, sumNetCents, summarizeBalance } from './balance.js';
+import {
+  calculateUnappliedCents,
+  selectBalanceCharges,
+  sumNetCents,
+  summarizeBalance,
+} from './balance.js';
 import { compareDates, getBusinessDate, getYearOfDate } from './businessDate.js';
 import { isChargeCancelled } from './chargeStatus.js';
-import { isPaymentReversed, sumPayments } from './payments.js';
+import { isPaymentReversed } from './payments.js';
 import { sumBy } from './sum.js';
 
 // A `ledger` is `{ charges, payments }`. A positive amount or balance is owed by the resident,
@@ -61,14 +66,9 @@ function listYears(entries, businessDate) {
   return [...years].sort((first, second) => first - second);
 }
 
-function selectActiveCharges(charges) {
-  return charges.filter((charge) => !isChargeCancelled(charge));
-}
-
 /** Returns the cents that the charges record as paid in excess of the payments, at least 0. */
 function calculateMissingHistory({ charges, payments }) {
-  const appliedCents = sumBy(selectActiveCharges(charges), (charge) => charge.paidCents);
-  return Math.max(0, appliedCents - sumPayments(payments));
+  return Math.max(0, -calculateUnappliedCents(charges, payments));
 }
 
 /** Returns the years that have an entry and the year of `businessDate`, earliest first. */
@@ -121,7 +121,7 @@ export function buildStatement(ledger, year, businessDate) {
 export function reconcileStatement(ledger, businessDate) {
   const { outstandingCents, creditCents } = summarizeBalance(ledger, businessDate);
   const dueLaterCents =
-    sumNetCents(selectActiveCharges(ledger.charges)) -
+    sumNetCents(ledger.charges.filter((charge) => !isChargeCancelled(charge))) -
     sumNetCents(selectBalanceCharges(ledger.charges, businessDate));
   return {
     outstandingCents,
