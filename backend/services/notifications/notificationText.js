@@ -1,0 +1,3 @@
+import { loadTranslations } from '../translation.js';
+
+export const getTranslator = loadTranslations('notifications');
