@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { AppText } from './AppText';
+
+/** The main amount of a screen. It wraps before the currency and is never truncated. */
+export function LargeAmount({ amountCents, isOnNavy, isCentered, isVoid }) {
+  const { formatAmount, currencyLabel } = useFormats();
+
+  return (
+    <AppText
+      variant="amount"
+      color={isOnNavy ? 'onNavy' : 'heading'}
+      isCentered={isCentered}
+      maxFontSizeMultiplier={1.4}
+      style={isVoid && styles.voidAmount}
+    >
+      {formatAmount(amountCents)}{' '}
+      <AppText variant="section" color={isOnNavy ? 'onNavyMuted' : 'secondary'}>
+        {currencyLabel}
+      </AppText>
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  voidAmount: { textDecorationLine: 'line-through' },
+});

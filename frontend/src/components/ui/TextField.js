@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useStyles, useTheme } from '../../context/ThemeProvider';
+import { radius, size, space } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { SplitRow } from './SplitRow';
+
+/** `counter` goes beside the label, and `errorMessage` (else `hint`) below the input. */
+export function TextField({
+  label,
+  icon,
+  counter,
+  hint,
+  errorMessage,
+  isPassword,
+  isLeftToRight,
+  onBlur,
+  ...inputProps
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={styles.field}>
+      <SplitRow>
+        <AppText variant="secondaryStrong" color="secondary">
+          {label}
+        </AppText>
+        {Boolean(counter) && (
+          <AppText variant="secondary" color="muted">
+            {counter}
+          </AppText>
+        )}
+      </SplitRow>
+      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
+        {icon && <Icon name={icon} color="muted" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.gold}
+          secureTextEntry={isPassword && !isRevealed}
+          {...((isPassword || isLeftToRight) && { autoCapitalize: 'none', autoCorrect: false })}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            (isPassword || isLeftToRight) && styles.leftToRight,
+          ]}
+          {...inputProps}
+        />
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+            color="muted"
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.revealButton}
+          />
+        )}
+      </View>
+      {Boolean(errorMessage) && (
+        <AppText variant="secondary" tone="danger" role="alert" aria-live="polite">
+          {errorMessage}
+        </AppText>
+      )}
+      {Boolean(hint) && !errorMessage && (
+        <AppText variant="secondary" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, typography, isRightToLeft }) =>
+  StyleSheet.create({
+    field: { gap: space.xs + space.xxs },
+    box: {
+      minHeight: size.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm + space.xxs,
+      paddingHorizontal: space.lg - space.xxs,
+      borderRadius: radius.card,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      backgroundColor: colors.card,
+    },
+    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+    invalid: { borderColor: colors.tones.danger.text },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      paddingVertical: space.md,
+      paddingHorizontal: 0,
+      fontFamily: typography.body.fontFamily,
+      fontSize: typography.body.fontSize,
+      color: colors.heading,
+      // Unlike Text, TextInput does not mirror textAlign.
+      textAlign: isRightToLeft ? 'right' : 'left',
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multiline: { minHeight: 104, textAlignVertical: 'top' },
+    leftToRight: { writingDirection: 'ltr' },
+    revealButton: { marginEnd: -space.md },
+  });

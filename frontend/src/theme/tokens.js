@@ -1,0 +1,95 @@
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const radius = { small: 4, control: 10, card: 12, summary: 16, sheet: 20, pill: 999 };
+export const size = { touchTarget: 44, iconTile: 40, control: 50, maxContentWidth: 640 };
+
+const brand = {
+  navy: '#0A1628',
+  gold: '#D4AF37',
+  onGold: '#0A1628',
+  header: '#0A1628',
+  onNavy: '#FFFFFF',
+  onNavyMuted: '#C3CBD8',
+  navyControl: 'rgba(255, 255, 255, 0.12)',
+  navyBorder: 'rgba(255, 255, 255, 0.28)',
+  navyDivider: 'rgba(255, 255, 255, 0.14)',
+  countBadge: '#DC2626',
+  viewerBackground: '#000000',
+  transparent: 'transparent',
+};
+
+export const lightColors = Object.freeze({
+  ...brand,
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  inset: '#F1F5F9',
+  border: '#E5E7EB',
+  controlBorder: '#C5CCD6',
+  inputBorder: '#8791A0',
+  skeleton: '#E5E9F0',
+  scrim: 'rgba(8, 17, 31, 0.55)',
+  heading: '#0A1628',
+  body: '#1E293B',
+  secondary: '#4B5563',
+  muted: '#626B79',
+  summary: '#0A1628',
+  primary: '#0A1628',
+  onPrimary: '#FFFFFF',
+  goldIcon: '#9A7815',
+  goldBorder: '#E8D48E',
+  selected: '#FBF7EA',
+  activeTab: '#F5ECCB',
+  tones: {
+    success: { fill: '#ECFDF5', text: '#065F46', border: '#A7E3C8' },
+    warning: { fill: '#FFFBEB', text: '#92400E', border: '#EFCB92' },
+    danger: { fill: '#FEF2F2', text: '#991B1B', border: '#F3B4B4' },
+    info: { fill: '#EFF6FF', text: '#1E40AF', border: '#B4CBF5' },
+    neutral: { fill: '#F1F5F9', text: '#374151', border: '#D3DAE3' },
+    gold: { fill: '#FBF7EA', text: '#7A5E0E', border: '#E8D48E' },
+  },
+});
+
+export const darkColors = Object.freeze({
+  ...brand,
+  page: '#08111F',
+  card: '#111C31',
+  inset: '#0B1628',
+  border: '#27334A',
+  controlBorder: '#42506B',
+  inputBorder: '#64748B',
+  skeleton: '#1B2842',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  heading: '#F8FAFC',
+  body: '#D0D7E2',
+  secondary: '#A8B3C3',
+  muted: '#94A3B8',
+  summary: '#13243D',
+  primary: '#D4AF37',
+  onPrimary: '#0A1628',
+  goldIcon: '#D4AF37',
+  goldBorder: '#6B5D2E',
+  selected: '#1D2436',
+  activeTab: '#343732',
+  tones: {
+    success: { fill: '#0B2D26', text: '#6EE7B7', border: '#1C5C4A' },
+    warning: { fill: '#35250E', text: '#F3E4B0', border: '#6F5220' },
+    danger: { fill: '#3A1519', text: '#FCA5A5', border: '#7A2B31' },
+    info: { fill: '#10264B', text: '#93C5FD', border: '#274A86' },
+    neutral: { fill: '#1B2842', text: '#C3CBD8', border: '#34425E' },
+    gold: { fill: '#1D2436', text: '#D4AF37', border: '#6B5D2E' },
+  },
+});
+
+/** The tone of each charge and incident status. */
+export const TONE_BY_STATUS = {
+  overdue: 'danger',
+  due: 'warning',
+  upcoming: 'info',
+  paid: 'success',
+  cancelled: 'neutral',
+  submitted: 'neutral',
+  acknowledged: 'warning',
+  in_progress: 'info',
+  resolved: 'success',
+  rejected: 'danger',
+  unknown: 'neutral',
+};
