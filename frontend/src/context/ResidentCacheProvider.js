@@ -1,0 +1,25 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { createPersistOptions, createQueryClient } from '../state/queryCache';
+import { useAppStores } from './AppStateContext';
+import { useServices } from './ServicesContext';
+
+/** Provides the persisted query cache of `residentId`. Mount it with that id as its `key`. */
+export function ResidentCacheProvider({ residentId, children }) {
+  const { storage } = useServices();
+  const { sessionStore } = useAppStores();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() =>
+    createPersistOptions({ storage, sessionStore, residentId }),
+  );
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
