@@ -31,3 +31,20 @@ export async function createResidentAccount(overrides = {}) {
   await writeDocuments({ buildings: [building], units: [unit], residents: [resident] });
   return { building, unit, resident, email: resident.email, password: TEST_PASSWORD };
 }
+
+/** Resolves to the data of the document at `path`, or undefined when it does not exist. */
+export async function readDocument(path) {
+  return (await connectAdmin().firestore.doc(path).get()).data();
+}
+
+export async function updateDocument(path, fields) {
+  await connectAdmin().firestore.doc(path).update(fields);
+}
+
+export async function deleteDocument(path) {
+  await connectAdmin().firestore.doc(path).delete();
+}
+
+export async function updateAuthUser(userId, properties) {
+  await connectAdmin().auth.updateUser(userId, properties);
+}

@@ -21,6 +21,7 @@ function createPlatformProjects(overrides) {
         '\\.mjs$': [babelJest, { ...babelOptions, configFile }],
       },
       transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`],
+      testEnvironment: require.resolve('./EmulatorEnvironment'),
       setupFilesAfterEnv: [require.resolve('./setupNativeModules')],
       ...overrides,
     };

@@ -1,0 +1,1 @@
+export { startPreviewServer as setup } from '../support/previewServer.js';

@@ -1,0 +1,81 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, configure, render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { LOOPBACK_HOST } from '../../../../dev/addresses';
+import { createDeviceFakes } from '../../../../dev/device-fakes';
+import { createEmulatorServices } from '../../../../dev/emulatorServices';
+import { App } from '../../App';
+import { createNetworkControl } from './networkControl';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let runningApp = null;
+
+async function stopRunningApp() {
+  if (!runningApp) return;
+  const { view, firebaseApp, stopRequests } = runningApp;
+  runningApp = null;
+  stopRequests();
+  view.unmount();
+  await deleteApp(firebaseApp);
+}
+
+// Real responses arrive at any time, so React must not expect every update inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(stopRunningApp);
+
+/**
+ * Returns a phone that runs the whole app against the emulators: the fakes of dev/, which keep
+ * their state across launches, `http` (see createNetworkControl) and the methods below.
+ */
+export function createTestDevice(fakeOverrides) {
+  const fakes = createDeviceFakes(fakeOverrides);
+  const http = createNetworkControl();
+  let restoreRequests = () => {};
+
+  /** Starts the app, after stopping it if it runs. */
+  async function launch() {
+    await stopRunningApp();
+    onlineManager.setOnline(true);
+    focusManager.setFocused(true);
+    let isRunning = true;
+    globalThis.fetch = (...args) => (isRunning ? http.fetch(...args) : new Promise(() => {}));
+    const { services, firebaseApp } = createEmulatorServices({
+      host: LOOPBACK_HOST,
+      deviceServices: fakes,
+      authPersistence: getReactNativePersistence(fakes.storage),
+    });
+    const stopRequests = () => {
+      isRunning = false;
+    };
+    runningApp = { view: render(<App services={services} />), firebaseApp, stopRequests };
+    await act(async () => {});
+  }
+
+  // A reload starts outside the effect that requests it.
+  fakes.layoutDirection.onReload = () => setTimeout(launch);
+
+  return {
+    ...fakes,
+    http,
+    launch,
+    async goOffline() {
+      restoreRequests = http.failRequests();
+      await act(async () => fakes.network.setConnected(false));
+    },
+    async goOnline() {
+      restoreRequests();
+      await act(async () => fakes.network.setConnected(true));
+    },
+    /** Leaves the app for `durationMs`, then returns to it. The visible queries refetch. */
+    async leaveAndReturn(durationMs = 0) {
+      await act(async () => fakes.appState.setState('background'));
+      fakes.clock.advanceTime(durationMs);
+      await act(async () => fakes.appState.setState('active'));
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { QUERY_CACHE_KEY } from '../../config/storageKeys';
+import { buildCharge, createResidentAccount, getDateFromToday, writeDocuments } from './emulators';
+import { createTestDevice } from './testDevice';
+
+/** Presses the visible control that has `role` and the accessible `name` (a string or a RegExp). */
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function pressText(text) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}
+
+export async function pressDialogButton(name) {
+  const button = within(await screen.findByTestId('dialog')).getByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function fillField(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export function openTab(name) {
+  return pressControl(name, 'tab');
+}
+
+/** Fills and submits the English sign-in form. */
+export async function submitSignIn({ email, password }) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
+}
+
+export async function signOut() {
+  await openTab('Settings');
+  await pressControl('Sign out');
+  await pressDialogButton('Sign out');
+  await screen.findByLabelText('Email');
+}
+
+/** Resolves to the queries of the Dashboard's balance card. */
+export async function findBalanceCard() {
+  return within(await screen.findByTestId('balance-card'));
+}
+
+/** Launches the app on `device`, signs `account` in, and resolves to `device` on the Dashboard. */
+export async function launchSignedIn(account, device = createTestDevice()) {
+  await device.launch();
+  await submitSignIn(account);
+  await screen.findAllByRole('tab');
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  return device;
+}
+
+/** Waits until the stored query cache of `device` contains `text`. Its writes are throttled. */
+export function waitUntilCached(device, text) {
+  return waitFor(() => expect(device.storage.items.get(QUERY_CACHE_KEY)).toContain(text));
+}
+
+/** Creates an account and the `charges` of its unit, each given as overrides of buildCharge. */
+export async function createAccountWithCharges(chargeOverrides, accountOverrides) {
+  const account = await createResidentAccount(accountOverrides);
+  const charges = chargeOverrides.map((overrides) =>
+    buildCharge({ unitId: account.unit.id, ...overrides }),
+  );
+  await writeDocuments({ charges });
+  return { ...account, charges };
+}
+
+/** Creates an account that owes 1,700.00: 1,200.00 due in 4 days, and 500.00 overdue. */
+export function createAccountInArrears(accountOverrides) {
+  return createAccountWithCharges(
+    [
+      { label: 'Monthly charges', amountCents: 120_000, dueDate: getDateFromToday(4) },
+      {
+        label: 'Elevator works',
+        amountCents: 80_000,
+        paidCents: 30_000,
+        dueDate: getDateFromToday(-40),
+      },
+    ],
+    accountOverrides,
+  );
+}
