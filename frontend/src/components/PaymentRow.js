@@ -25,6 +25,7 @@ export function PaymentRow({ payment, amountCents = payment.amountCents, dateSty
 
   return (
     <ListRow
+      testID="payment-row"
       leading={
         <IconTile icon={ICON_BY_METHOD[payment.method]} tone={isReversed ? 'neutral' : 'success'} />
       }
