@@ -1,16 +1,4 @@
-function createHandlerSet() {
-  const handlers = new Set();
-  return {
-    hasHandlers: () => handlers.size > 0,
-    emit: (value) => [...handlers].forEach((handler) => handler(value)),
-    subscribe(handler) {
-      handlers.add(handler);
-      return () => {
-        handlers.delete(handler);
-      };
-    },
-  };
-}
+import { createListenerSet } from './listener-set.js';
 
 /** Gives `payload` the fields of the real service, with null for an empty or absent one. */
 function normalizePayload({ targetType, targetId, notificationId, residentId }) {
@@ -40,13 +28,13 @@ export function createPushFake({
     isRegistered: false,
     pendingOpenPayload: null,
   };
-  const tokenHandlers = createHandlerSet();
-  const receiveHandlers = createHandlerSet();
-  const openHandlers = createHandlerSet();
+  const tokenHandlers = createListenerSet();
+  const receiveHandlers = createListenerSet();
+  const openHandlers = createListenerSet();
 
   function flushPendingOpen() {
     const payload = state.pendingOpenPayload;
-    if (!payload || !openHandlers.hasHandlers()) return;
+    if (!payload || !openHandlers.hasListeners()) return;
     state.pendingOpenPayload = null;
     openHandlers.emit(payload);
   }

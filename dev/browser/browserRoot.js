@@ -1,8 +1,10 @@
 import { App } from '@dwira/frontend/src/App';
 import { browserLocalPersistence } from 'firebase/auth';
 import { View } from 'react-native';
+import { PORTS } from '../addresses.js';
 import { createEmulatorServices } from '../emulatorServices.js';
 import { createBrowserServices } from './createBrowserServices.js';
+import { PushBanner } from './PushBanner.js';
 
 /** Returns the app with stand-ins for the device, connected to the emulators on `host`. */
 export function createRootComponent(host) {
@@ -18,6 +20,7 @@ export function createRootComponent(host) {
     return (
       <View dir={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'} style={{ flex: 1 }}>
         <App services={services} />
+        <PushBanner push={services.push} gatewayUrl={`http://${host}:${PORTS.pushGateway}`} />
       </View>
     );
   };
