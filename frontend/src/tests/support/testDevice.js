@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { LOOPBACK_HOST } from '../../../../dev/addresses';
 import { createDeviceFakes } from '../../../../dev/device-fakes';
 import { createEmulatorServices } from '../../../../dev/emulatorServices';
@@ -9,6 +10,8 @@ import { App } from '../../App';
 import { createNetworkControl } from './networkControl';
 
 configure({ asyncUtilTimeout: 20_000 });
+// Firestore logs each failed request, and many tests cause one.
+setLogLevel('silent');
 
 let runningApp = null;
 
@@ -44,9 +47,11 @@ export function createTestDevice(fakeOverrides) {
     focusManager.setFocused(true);
     let isRunning = true;
     globalThis.fetch = (...args) => (isRunning ? http.fetch(...args) : new Promise(() => {}));
+    // A stopped app has pending timers and promises, which must not reach the device.
+    const setItem = async (key, value) => isRunning && fakes.storage.setItem(key, value);
     const { services, firebaseApp } = createEmulatorServices({
       host: LOOPBACK_HOST,
-      deviceServices: fakes,
+      deviceServices: { ...fakes, storage: { ...fakes.storage, setItem } },
       authPersistence: getReactNativePersistence(fakes.storage),
     });
     const stopRequests = () => {
@@ -63,6 +68,7 @@ export function createTestDevice(fakeOverrides) {
     ...fakes,
     http,
     launch,
+    stop: stopRunningApp,
     async goOffline() {
       restoreRequests = http.failRequests();
       await act(async () => fakes.network.setConnected(false));

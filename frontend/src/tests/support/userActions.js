@@ -3,20 +3,24 @@ import { QUERY_CACHE_KEY } from '../../config/storageKeys';
 import { buildCharge, createResidentAccount, getDateFromToday, writeDocuments } from './emulators';
 import { createTestDevice } from './testDevice';
 
+/** Does not await the press handler, which can be waiting for the answer to a dialog. */
+export function pressElement(element) {
+  return act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 /** Presses the visible control that has `role` and the accessible `name` (a string or a RegExp). */
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 export async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
+  await pressElement(await screen.findByText(text));
 }
 
 export async function pressDialogButton(name) {
-  const button = within(await screen.findByTestId('dialog')).getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await pressElement(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
 }
 
 export async function fillField(label, text) {

@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { darkColors } from '../../theme/tokens';
+import { createResidentAccount, readDocument } from '../support/emulators';
+import { createTestDevice } from '../support/testDevice';
+import { launchSignedIn, openTab, pressControl, submitSignIn } from '../support/userActions';
+
+async function chooseLanguage(languageName) {
+  await pressControl(/Language|Langue/);
+  await pressControl(languageName, 'radio');
+}
+
+function expectStoredLocale(account, locale) {
+  return waitFor(async () =>
+    expect((await readDocument(`residents/${account.resident.id}`)).locale).toBe(locale),
+  );
+}
+
+test.each([
+  [['de', 'es'], 'Iniciar sesión'],
+  [['de'], 'Connexion'],
+])('a device set to %j shows "%s"', async (languageCodes, expectedTitle) => {
+  const device = createTestDevice();
+  device.localization.setLanguageCodes(languageCodes);
+
+  await device.launch();
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test("the resident's language applies after sign-in", async () => {
+  await launchSignedIn(await createResidentAccount({ resident: { locale: 'ru' } }));
+
+  expect(await screen.findByText('Начислений пока нет')).toBeOnTheScreen();
+});
+
+test('a language chosen before sign-in is kept and saved to the resident', async () => {
+  const account = await createResidentAccount({ resident: { locale: 'ru' } });
+  await createTestDevice().launch();
+  await chooseLanguage('English');
+
+  await submitSignIn(account);
+
+  expect(await screen.findByText('No charges yet')).toBeOnTheScreen();
+  await expectStoredLocale(account, 'en');
+});
+
+test('a language chosen offline is saved when the connection returns', async () => {
+  const account = await createResidentAccount();
+  const device = await launchSignedIn(account);
+  await device.goOffline();
+  await openTab('Settings');
+  await chooseLanguage('Español');
+
+  await device.goOnline();
+
+  await expectStoredLocale(account, 'es');
+});
+
+test('a direction that fails to apply causes one reload, not a loop', async () => {
+  const device = createTestDevice();
+  device.layoutDirection.setDirectionLocked(true);
+  device.layoutDirection.onReload = null;
+  await device.launch();
+  await chooseLanguage('العربية');
+  await waitFor(() => expect(device.layoutDirection.reloadCount).toBe(1));
+
+  await device.launch();
+
+  expect(await screen.findByText('نسيت كلمة المرور؟')).toBeOnTheScreen();
+  expect(device.layoutDirection.reloadCount).toBe(1);
+});
+
+test('the dark appearance applies and outlasts a restart', async () => {
+  const device = await launchSignedIn(await createResidentAccount());
+  await openTab('Settings');
+  await pressControl(/Appearance/);
+  await pressControl('Dark', 'radio');
+
+  await device.launch();
+
+  expect(await screen.findByText('No charges yet')).toHaveStyle({ color: darkColors.heading });
+  expect(device.appearance.colorScheme).toBe('dark');
+});
