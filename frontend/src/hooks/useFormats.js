@@ -13,6 +13,11 @@ import { useBusinessDate } from '../context/BusinessDateProvider';
 import { useLocale } from '../context/LocaleProvider';
 import { useProfile } from '../context/ProfileContext';
 
+/** French separates thousands with U+202F, which is too narrow to see in IBM Plex Sans. */
+function widenSpaces(text) {
+  return text.replaceAll('\u202F', '\u00A0');
+}
+
 /** Returns the domain's formatters, bound to the current language and the building's currency. */
 export function useFormats() {
   const locale = useLocale();
@@ -22,9 +27,9 @@ export function useFormats() {
   return useMemo(
     () => ({
       currencyLabel: getCurrencyLabel(currency, locale),
-      formatMoney: (amountCents) => formatMoney(amountCents, locale, currency),
-      formatAmount: (amountCents) => formatAmount(amountCents, locale),
-      formatInteger: (value) => formatInteger(value, locale),
+      formatMoney: (amountCents) => widenSpaces(formatMoney(amountCents, locale, currency)),
+      formatAmount: (amountCents) => widenSpaces(formatAmount(amountCents, locale)),
+      formatInteger: (value) => widenSpaces(formatInteger(value, locale)),
       formatPercent: (ratio) => formatPercent(ratio, locale),
       formatDate: (isoValue, style) => formatDate(isoValue, locale, style),
       formatMonth: (month, style) => formatMonth(month, locale, style),
