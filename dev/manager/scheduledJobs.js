@@ -1,17 +1,22 @@
-import { getFunctionsBaseUrl } from '../addresses.js';
+import { fileURLToPath } from 'node:url';
+import { connectAdmin } from '../admin.js';
 import { assertOneOf } from './validation.js';
 
 export const SCHEDULED_JOB_NAMES = ['sendDueReminders', 'deleteOrphanPhotos', 'eraseResidentData'];
 
-/** Runs the scheduled function `jobName` in the emulator, which has no scheduler of its own. */
+/** The files that `npm run dev` writes for the Functions emulator. */
+const SETTINGS_FILE_NAMES = ['.env.local', '.secret.local'];
+
+/**
+ * Runs the scheduled function `jobName` in this process, on the data of the emulators, which
+ * have no scheduler. The writes of the job still fire their triggers.
+ */
 export async function runScheduledJob({ jobName, scheduleTime = new Date().toISOString() }) {
   assertOneOf('jobName', jobName, SCHEDULED_JOB_NAMES);
-  // The emulator appends the trigger index to the name of a function that has no HTTPS address.
-  const response = await fetch(`${getFunctionsBaseUrl()}/${jobName}-0`, {
-    method: 'POST',
-    headers: { 'X-CloudScheduler-ScheduleTime': scheduleTime },
-  });
-  if (!response.ok) {
-    throw new Error(`${jobName} returned HTTP ${response.status}: ${await response.text()}`);
+  connectAdmin();
+  for (const fileName of SETTINGS_FILE_NAMES) {
+    process.loadEnvFile(fileURLToPath(new URL(`../../backend/${fileName}`, import.meta.url)));
   }
+  const functions = await import('@dwira/backend');
+  await functions[jobName].run({ scheduleTime });
 }
