@@ -33,6 +33,7 @@ export function EntryRow({ entry }) {
   const { kind, date, label, documentId, document, balanceCents } = entry;
   const note = t(getNoteKey(entry, useBusinessDate()));
   const isCharge = kind === 'charge' || kind === 'cancelled_charge';
+  const amount = formatMoney(document.amountCents);
   const position = getBalancePosition(balanceCents);
 
   function openDetail() {
@@ -46,7 +47,15 @@ export function EntryRow({ entry }) {
       leading={<IconTile {...TILE_BY_KIND[kind]} />}
       title={isCharge ? label || t('charges.detailTitle') : t(`statement.${kind}`)}
       subtitle={`${formatDate(date, 'dayMonthShort')} · ${note}`}
-      amount={formatMoney(document.amountCents)}
+      amount={
+        kind === 'payment' ? (
+          <AppText variant="bodyStrong" tone="success">
+            {amount}
+          </AppText>
+        ) : (
+          amount
+        )
+      }
       isVoid={kind === 'cancelled_charge'}
       trailing={
         <AppText variant="caption" color="muted">
