@@ -33,6 +33,8 @@ export const sessionSchema = v.object({
   endReason: optionalString,
   /** The navigation state to restore after a direction reload or an expired session. */
   savedRoute: v.fallback(v.looseObject({ routes: v.array(v.any()) }), null),
+  /** The open invitation. It is stored because a direction reload does not repeat its link. */
+  invitationToken: optionalString,
 });
 
 export const signInAttemptsSchema = v.object({
