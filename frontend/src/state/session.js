@@ -6,6 +6,7 @@ export function createSession({ services, sessionStore, settingsStore }) {
   let pendingSignOut = Promise.resolve();
   let currentRoute = null;
   let hasSignedInSinceLaunch = false;
+  let hasUnconsumedSignIn = false;
 
   function clearResidentData() {
     currentRoute = null;
@@ -32,6 +33,7 @@ export function createSession({ services, sessionStore, settingsStore }) {
     try {
       const account = await signIn();
       hasSignedInSinceLaunch = true;
+      hasUnconsumedSignIn = true;
       await adoptAccount(account);
     } catch (error) {
       if (error.kind === 'refused') await auth.signOut();
@@ -99,6 +101,12 @@ export function createSession({ services, sessionStore, settingsStore }) {
     watchExpiry,
     /** False for a session that was restored from storage. */
     hasSignedInSinceLaunch: () => hasSignedInSinceLaunch,
+    /** Returns true once per sign-in, so that a remount after a crash does not skip the lock. */
+    consumeSignIn() {
+      const hasSignedIn = hasUnconsumedSignIn;
+      hasUnconsumedSignIn = false;
+      return hasSignedIn;
+    },
     setCurrentRoute(navigationState) {
       currentRoute = navigationState;
     },
