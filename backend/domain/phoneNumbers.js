@@ -8,7 +8,7 @@ const FOREIGN_NUMBER = /^(?:\+|00)(?!212)([1-9]\d{7,14})$/;
 const SEPARATORS = /\(0\)|[().\u2010-\u2015-]/g;
 
 /** In both Arabic-Indic ranges, the last hexadecimal digit of a code point is the digit's value. */
-function convertToWesternDigits(text) {
+export function convertToWesternDigits(text) {
   return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16);
 }
 

@@ -1,3 +1,5 @@
+import { convertToWesternDigits } from '@dwira/domain';
+
 /** The usual words of a unit's label, as a Moroccan manager writes them in Latin letters. */
 const LATIN_BY_ARABIC_WORD = new Map([
   ['شقة', 'APPT'],
@@ -48,7 +50,6 @@ const LATIN_BY_LETTER = {
   Æ: 'AE',
 };
 
-const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹';
 const ARABIC_WORD = /[\u0621-\u064A]+/g;
 const ARABIC_ARTICLE = /^ال/;
 
@@ -61,13 +62,15 @@ function convertWord(word) {
 }
 
 function convertCharacter(character) {
-  const digitIndex = ARABIC_DIGITS.indexOf(character);
-  return digitIndex >= 0 ? digitIndex % 10 : (LATIN_BY_LETTER[character] ?? character);
+  return LATIN_BY_LETTER[character] ?? character;
 }
 
 /** Returns the words of `text` in the characters A–Z and 0–9. Any other character is a separator. */
 export function transliterateWords(text) {
-  const plainText = text.normalize('NFKD').replace(DIACRITICS, '').toUpperCase();
+  const plainText = convertToWesternDigits(text)
+    .normalize('NFKD')
+    .replace(DIACRITICS, '')
+    .toUpperCase();
   const latinText = Array.from(plainText.replace(ARABIC_WORD, convertWord), convertCharacter);
   return latinText.join('').match(/[A-Z0-9]+/g) ?? [];
 }
