@@ -18,12 +18,16 @@ export function Button({ label, icon, variant = 'primary', isBusy, isDisabled, o
   const { colors } = useTheme();
   const contentColor = CONTENT_COLOR_BY_VARIANT[variant];
 
+  function handlePress() {
+    if (!isBusy) onPress();
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled}
-      onPress={isBusy ? undefined : onPress}
+      onPress={handlePress}
       style={[styles.button, styles[variant], style]}
     >
       {isBusy && <ActivityIndicator size="small" color={colors[contentColor.color]} />}
