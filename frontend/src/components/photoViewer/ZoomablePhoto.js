@@ -47,11 +47,9 @@ export function ZoomablePhoto({ source, label, viewport, isZoomed, onZoomChange 
               testID="viewer-photo"
               source={source}
               contentFit="contain"
-              // A bitmap that is downscaled to the screen is blurred when zoomed.
-              allowDownscaling={false}
               onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
               onError={() => setHasFailed(true)}
-              style={styles.fill}
+              style={styles.photo}
             />
           </Animated.View>
         </View>
@@ -96,6 +94,16 @@ function PhotoFailure({ onRetry }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // expo-image decodes at the size of its view. Twice the viewport keeps a zoomed photo sharp and
+  // bounds the memory of a very large one.
+  photo: {
+    position: 'absolute',
+    top: '-50%',
+    start: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
   noPointerEvents: { pointerEvents: 'none' },
   failure: {
     flex: 1,

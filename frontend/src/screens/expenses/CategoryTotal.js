@@ -5,6 +5,8 @@ import { useFormats } from '../../hooks/useFormats';
 import { getCategoryColor } from '../../theme/categoryColors';
 import { radius, space } from '../../theme/tokens';
 
+const MIN_RATIO = 0.01;
+
 /** One line of a legend: the colour, label, percentage and total of a category. */
 export function CategoryTotal({ categoryTotal: { key, ratio, totalCents }, label }) {
   const { isDark } = useTheme();
@@ -19,7 +21,7 @@ export function CategoryTotal({ categoryTotal: { key, ratio, totalCents }, label
       <View style={styles.figures}>
         {ratio > 0 && (
           <AppText variant="secondary" color="muted">
-            {formatPercent(ratio)}
+            {ratio < MIN_RATIO ? `<${formatPercent(MIN_RATIO)}` : formatPercent(ratio)}
           </AppText>
         )}
         <View style={styles.amount}>
@@ -48,5 +50,5 @@ const styles = StyleSheet.create({
   swatch: { width: 12, height: 12, borderRadius: radius.small },
   label: { flexShrink: 1 },
   figures: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  amount: { minWidth: 78, alignItems: 'flex-end' },
+  amount: { minWidth: 84, alignItems: 'flex-end' },
 });

@@ -24,23 +24,24 @@ export function MonthPicker({ selectedMonth, monthRange, onSelect }) {
         {listMonthsOfYear(year).map((month) => {
           const isSelected = month === selectedMonth;
           return (
-            <Touchable
-              key={month}
-              role="radio"
-              aria-label={formatMonth(month)}
-              aria-checked={isSelected}
-              isDisabled={!isMonthInRange(month, monthRange)}
-              onPress={() => onSelect(month)}
-              style={[styles.cell, isSelected && styles.selectedCell]}
-            >
-              <AppText
-                variant={isSelected ? 'bodyStrong' : 'body'}
-                color={isSelected ? 'onPrimary' : 'body'}
-                isCentered
+            <View key={month} style={styles.cell}>
+              <Touchable
+                role="radio"
+                aria-label={formatMonth(month)}
+                aria-checked={isSelected}
+                isDisabled={!isMonthInRange(month, monthRange)}
+                onPress={() => onSelect(month)}
+                style={[styles.option, isSelected && styles.selectedOption]}
               >
-                {formatMonth(month, 'month')}
-              </AppText>
-            </Touchable>
+                <AppText
+                  variant={isSelected ? 'bodyStrong' : 'body'}
+                  color={isSelected ? 'onPrimary' : 'body'}
+                  isCentered
+                >
+                  {formatMonth(month, 'month')}
+                </AppText>
+              </Touchable>
+            </View>
           );
         })}
       </View>
@@ -55,16 +56,15 @@ export function MonthPicker({ selectedMonth, monthRange, onSelect }) {
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
     // Three cells fill a row, and fewer when large text widens them.
-    cell: {
-      flexGrow: 1,
-      minWidth: '30%',
+    cell: { flexGrow: 1, minWidth: '33.3%', padding: space.xs },
+    option: {
       minHeight: size.control,
       justifyContent: 'center',
       padding: space.xs,
       borderRadius: radius.control,
       backgroundColor: colors.inset,
     },
-    selectedCell: { backgroundColor: colors.primary },
+    selectedOption: { backgroundColor: colors.primary },
   });
