@@ -25,7 +25,7 @@ const DATE_PATTERNS = {
 
 const PATTERN_OVERRIDES = {
   // Moroccan Arabic does not abbreviate month names.
-  ar: { medium: 'd MMMM yyyy', dayMonthShort: 'd MMMM', monthShort: 'LLLL' },
+  ar: { medium: 'd MMMM yyyy', dayMonthShort: 'd MMMM', monthShort: 'LLLL', monthNarrow: 'L' },
   es: { full: "d 'de' MMMM 'de' yyyy", dayMonth: "d 'de' MMMM", monthYear: "LLLL 'de' yyyy" },
   nl: { numeric: 'dd-MM-yyyy' },
   ru: { numeric: 'dd.MM.yyyy' },
