@@ -1,6 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormContent } from '../../components/FormContent';
 import { StackScreen } from '../../components/StackScreen';
@@ -10,6 +8,7 @@ import { FormField } from '../../components/ui/FormField';
 import { Notice } from '../../components/ui/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastProvider';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { changePasswordSchema } from '../../utils/passwordSchemas';
 import { getErrorMessageKey } from '../../utils/requestErrors';
 import { NewPasswordFields } from './NewPasswordFields';
@@ -20,9 +19,10 @@ export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
   const { account } = useServices();
   const showToast = useToast();
-  const form = useForm({
-    resolver: valibotResolver(changePasswordSchema),
-    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+  const form = useValidatedForm(changePasswordSchema, {
+    currentPassword: '',
+    newPassword: '',
+    repeatedPassword: '',
   });
 
   const { mutate, error, isPending } = useMutation({

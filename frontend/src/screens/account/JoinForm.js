@@ -1,10 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormContent } from '../../components/FormContent';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { joinSchema } from '../../utils/passwordSchemas';
 import { getErrorMessageKey } from '../../utils/requestErrors';
 import { InvitationCard } from './InvitationCard';
@@ -14,10 +13,7 @@ import { NewPasswordFields } from './NewPasswordFields';
 export function JoinForm({ invitation, acceptance }) {
   const { t } = useTranslation();
   const { error, isPending } = acceptance;
-  const form = useForm({
-    resolver: valibotResolver(joinSchema),
-    defaultValues: { newPassword: '', repeatedPassword: '' },
-  });
+  const form = useValidatedForm(joinSchema, { newPassword: '', repeatedPassword: '' });
   const submit = form.handleSubmit(({ newPassword }) => {
     if (!isPending) acceptance.mutate({ email: invitation.email, password: newPassword });
   });

@@ -1,6 +1,4 @@
 import { extractInvitationToken } from '@dwira/domain';
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FormContent } from '../../components/FormContent';
@@ -10,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { FormField } from '../../components/ui/FormField';
 import { Notice } from '../../components/ui/Notice';
 import { useAppStores } from '../../context/AppStateContext';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 /** The field holds the pasted text, and its output is the token. */
 const pasteSchema = v.object({
@@ -23,10 +22,7 @@ const pasteSchema = v.object({
 export function PasteInvitationScreen({ navigation }) {
   const { t } = useTranslation();
   const { sessionStore } = useAppStores();
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(pasteSchema),
-    defaultValues: { token: '' },
-  });
+  const { control, handleSubmit } = useValidatedForm(pasteSchema, { token: '' });
   const submit = handleSubmit(({ token }) => {
     sessionStore.updateState({ invitationToken: token });
     navigation.popTo('SignIn');

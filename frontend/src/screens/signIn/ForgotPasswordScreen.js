@@ -1,7 +1,5 @@
 import { emailSchema, isolateLeftToRight } from '@dwira/domain';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FormContent } from '../../components/FormContent';
@@ -13,6 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useLocale } from '../../context/LocaleProvider';
 import { useServices } from '../../context/ServicesContext';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getErrorMessageKey } from '../../utils/requestErrors';
 import { EmailField } from './EmailField';
 
@@ -23,10 +22,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const { auth } = useServices();
   const locale = useLocale();
   const sendReset = useMutation({ mutationFn: auth.sendPasswordReset });
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(resetSchema),
-    defaultValues: { email: route.params.email },
-  });
+  const { control, handleSubmit } = useValidatedForm(resetSchema, { email: route.params.email });
   const submit = handleSubmit(({ email }) => sendReset.mutate({ email, locale }));
 
   return (

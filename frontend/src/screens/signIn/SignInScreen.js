@@ -1,6 +1,4 @@
 import { currentPasswordSchema, emailSchema } from '@dwira/domain';
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -16,6 +14,7 @@ import { useSessionState } from '../../context/AppStateContext';
 import { useTheme } from '../../context/ThemeProvider';
 import { useOpenPrivacyNotice } from '../../hooks/useOpenPrivacyNotice';
 import { usePasswordSignIn } from '../../hooks/usePasswordSignIn';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { size, space } from '../../theme/tokens';
 import { EmailField } from './EmailField';
 import { SignInHero } from './SignInHero';
@@ -33,9 +32,9 @@ export function SignInScreen({ navigation }) {
   const openPrivacyNotice = useOpenPrivacyNotice();
   const { signIn, remainingSeconds } = usePasswordSignIn();
   const lastEmail = useSessionState((state) => state.account?.email ?? '');
-  const { control, handleSubmit, setFocus, getValues } = useForm({
-    resolver: valibotResolver(credentialsSchema),
-    defaultValues: { email: lastEmail, password: '' },
+  const { control, handleSubmit, setFocus, getValues } = useValidatedForm(credentialsSchema, {
+    email: lastEmail,
+    password: '',
   });
   const isBlocked = remainingSeconds > 0;
 
