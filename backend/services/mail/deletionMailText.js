@@ -20,7 +20,7 @@ Lot : ${fields.unitLabel}
 Identifiant : ${fields.residentId}
 Date de la demande : ${formatDate(fields.requestDate, 'fr')}
 
-À partir du ${formatDate(fields.erasureDate, 'fr')}, son compte, ses coordonnées, ses invitations, ses notifications, ainsi que le texte et les photos de ses réclamations seront effacés automatiquement. Son nom, les charges et les paiements du lot seront conservés.
+À partir du ${formatDate(fields.erasureDate, 'fr')}, son compte, ses coordonnées, ses invitations, ses notifications, ainsi que le texte et les photos de ses incidents signalés seront effacés automatiquement. Son nom, les charges et les paiements du lot seront conservés.
 
 Si le résident change d’avis, annulez la demande dans votre console de gestion avant cette date. Pensez aussi aux copies de ses données que vous conservez hors de Dwira.`;
 }
