@@ -15,6 +15,12 @@ export function scaleText(fontScale) {
     return element.tagName === 'SPAN' ? findMaxMultiplier(element.parentElement) : Infinity;
   }
 
+  // ListRow multiplies its flex basis by the font scale, which is always 1 in a browser.
+  for (const element of document.querySelectorAll('[style*="flex-basis"]:not([data-is-scaled])')) {
+    element.dataset.isScaled = 'true';
+    element.style.flexBasis = `calc(${element.style.flexBasis} * ${fontScale})`;
+  }
+
   const sizes = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')]
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(({ element, style }) => !element.dataset.isScaled && /IBMPlex/.test(style.fontFamily))

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 120;
 
 /**
  * A row of a RowGroup or GroupedList. `amount` and `trailing` stack at the end, and move under
@@ -21,12 +23,13 @@ export function ListRow({
   ...touchProps
 }) {
   const Container = touchProps.onPress ? Touchable : View;
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Container style={styles.row} {...touchProps}>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant={titleVariant} color="heading" tone={tone}>
             {title}
           </AppText>
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1 },
   end: { maxWidth: '100%', alignItems: 'flex-end', gap: space.xs },
   voidAmount: { textDecorationLine: 'line-through' },
 });
