@@ -7,6 +7,7 @@ import {
   PAYMENT_METHODS,
   UNKNOWN_ENUM_VALUE,
 } from './enums.js';
+import { MAX_DOCUMENT_ID_LENGTH } from './limits.js';
 import { DEFAULT_LOCALE, LOCALES } from './locales.js';
 import { DEFAULT_CURRENCY } from './numberFormats.js';
 
@@ -20,6 +21,13 @@ function isCalendarDate(date) {
 
 export const calendarDateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));
 export const monthSchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
+
+/** Firestore reads a slash as a path separator, and reserves ".", ".." and "__name__" forms. */
+export const documentIdSchema = v.pipe(
+  v.string(),
+  v.maxLength(MAX_DOCUMENT_ID_LENGTH),
+  v.regex(/^(?!\.{1,2}$|__.*__$)[^/\p{Cc}\p{Cs}]+$/u),
+);
 
 const id = v.pipe(v.string(), v.nonEmpty());
 const cents = v.pipe(v.number(), v.safeInteger());
@@ -162,6 +170,7 @@ export const notificationSchema = v.object({
   body: text,
   targetType: optionalText,
   targetId: optionalText,
+  isReversal: v.fallback(v.boolean(), false),
   readAt: optionalInstant,
   createdAt: instant,
 });

@@ -1,4 +1,5 @@
 export const FUNCTIONS_REGION = 'europe-west1';
+export const MAX_DOCUMENT_ID_LENGTH = 256;
 
 export const BALANCE_WINDOW_DAYS = 30;
 export const DUE_WINDOW_DAYS = 7;

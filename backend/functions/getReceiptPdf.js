@@ -1,7 +1,7 @@
-import { getBusinessDate, localeSchema } from '@dwira/domain';
+import { getBusinessDate, localeSchema, documentIdSchema } from '@dwira/domain';
 import * as v from 'valibot';
 import { defineCallable, parseArguments } from '../services/callables.js';
-import { documentIdSchema, loadReceipt } from '../services/ledger.js';
+import { loadReceipt } from '../services/ledger.js';
 import { createPdfResponse } from '../services/pdf/pdfResponse.js';
 import { loadActiveResident, loadUnitAndBuilding } from '../services/residentAccess.js';
 

@@ -1,6 +1,7 @@
 import {
   allocationSchema,
   chargeSchema,
+  documentIdSchema,
   compareDates,
   isPaymentReversed,
   parseSnapshots,
@@ -10,15 +11,6 @@ import {
 import * as v from 'valibot';
 import { getAdminFirestore } from './admin.js';
 import { createCallableError } from './callables.js';
-
-const MAX_DOCUMENT_ID_LENGTH = 256;
-
-/** Firestore reads a slash as a path separator, and reserves ".", ".." and "__name__" forms. */
-export const documentIdSchema = v.pipe(
-  v.string(),
-  v.maxLength(MAX_DOCUMENT_ID_LENGTH),
-  v.regex(/^(?!\.{1,2}$|__.*__$)[^/\p{Cc}\p{Cs}]+$/u),
-);
 
 function createMalformedError(message) {
   return createCallableError('failed-precondition', 'ledger_malformed', message);

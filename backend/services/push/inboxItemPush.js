@@ -1,7 +1,6 @@
 import { deviceTokenSchema, notificationSchema, parseSnapshots } from '@dwira/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import * as v from 'valibot';
 import { loadRecipient } from '../notifications/recipients.js';
 import { parseValidDocument } from '../notifications/validDocuments.js';
 import { ignoreChangedDocument } from '../notifications/writeErrors.js';
@@ -9,14 +8,9 @@ import { deleteDeviceTokens, findDeviceTokens } from './deviceTokens.js';
 import { buildPushContent, isPushEnabled } from './pushContent.js';
 import { isPushGatewayConfigured, sendPush } from './pushGateway.js';
 
-const inboxItemSchema = v.object({
-  ...notificationSchema.entries,
-  isReversal: v.fallback(v.boolean(), false),
-});
-
 /** Pushes the inbox item of `snapshot` to its resident's phones, unless it is read or pushed. */
 export async function pushInboxItem(snapshot) {
-  const notification = parseValidDocument(inboxItemSchema, snapshot);
+  const notification = parseValidDocument(notificationSchema, snapshot);
   if (!notification || notification.readAt || snapshot.get('pushSentAt')) return;
   if (!isPushGatewayConfigured()) {
     logger.info('Push is off: PUSH_GATEWAY_URL is not set');

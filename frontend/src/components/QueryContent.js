@@ -8,7 +8,7 @@ import { StateMessage } from './ui/StateMessage';
 
 /**
  * Renders `children(data)` under the offline banner, or the loading, failed or not-found state of
- * `query`. Null data means that the document does not exist. `header` (a month picker, for
+ * `query`. Null data means that the document does not exist. `header` (a notice, for
  * example) stays above the states that replace the content.
  */
 export function QueryContent({ query, skeleton, header, children }) {

@@ -1,4 +1,4 @@
-import { monthSchema } from '@dwira/domain';
+import { documentIdSchema, monthSchema } from '@dwira/domain';
 import * as v from 'valibot';
 import { openTab } from './openTab';
 
@@ -7,9 +7,6 @@ const DETAIL_ROUTE_BY_TARGET_TYPE = new Map([
   ['payment', { name: 'PaymentDetail', paramName: 'paymentId' }],
   ['incident', { name: 'IncidentDetail', paramName: 'incidentId' }],
 ]);
-
-/** Firestore refuses an id that contains a slash, is "." or "..", or matches __.*__. */
-const documentIdSchema = v.pipe(v.string(), v.regex(/^(?!\.\.?$|__.*__$)[^/]{1,256}$/));
 
 /** Returns `{ name, params, isTab }`, or null when the target is absent, unknown or malformed. */
 export function getTargetRoute({ targetType, targetId }) {

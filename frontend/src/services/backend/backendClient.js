@@ -6,17 +6,28 @@ import { runRequest } from './runRequest';
 
 /** The requests that the backend services share. Each has a timeout and throws a RequestError. */
 export function createBackendClient({ auth, firestore, functions }, functionsBaseUrl) {
+  function fetchDocument(collectionName, documentId, schema) {
+    return runRequest(async () => {
+      const snapshot = await getDoc(doc(firestore, collectionName, documentId));
+      if (!snapshot.exists()) throw new RequestError('not_found');
+      return parseSnapshot(schema, snapshot);
+    });
+  }
+
   return {
     auth,
     firestore,
     functionsBaseUrl,
+    fetchDocument,
 
-    fetchDocument(collectionName, documentId, schema) {
-      return runRequest(async () => {
-        const snapshot = await getDoc(doc(firestore, collectionName, documentId));
-        if (!snapshot.exists()) throw new RequestError('not_found');
-        return parseSnapshot(schema, snapshot);
-      });
+    /** Resolves to null when the document is missing or is not the resident's. */
+    async findDocument(collectionName, documentId, schema) {
+      try {
+        return await fetchDocument(collectionName, documentId, schema);
+      } catch (error) {
+        if (error.kind === 'not_found') return null;
+        throw error;
+      }
     },
 
     /** Resolves to `{ documents, malformedIds }`. */

@@ -3,8 +3,7 @@ import { doc, serverTimestamp, setDoc, where } from 'firebase/firestore/lite';
 import { runRequest, TRANSFER_TIMEOUT_MS } from './runRequest';
 
 export function createIncidentService(backend) {
-  const { auth, firestore, functionsBaseUrl, callFunction, fetchDocument, fetchDocuments } =
-    backend;
+  const { auth, firestore, functionsBaseUrl, callFunction, findDocument, fetchDocuments } = backend;
 
   return {
     /** Resolves to `{ incidents, malformedIds }`, with `incidents` sorted newest first. */
@@ -20,14 +19,7 @@ export function createIncidentService(backend) {
     },
 
     /** Resolves to the incident, or null when it does not exist. */
-    async findIncident(incidentId) {
-      try {
-        return await fetchDocument('incidents', incidentId, incidentSchema);
-      } catch (error) {
-        if (error.kind === 'not_found') return null;
-        throw error;
-      }
-    },
+    findIncident: (incidentId) => findDocument('incidents', incidentId, incidentSchema),
 
     /** Resolves to the URL of the stored photo. */
     async uploadPhoto({ incidentId, photoId, jpegBase64 }) {

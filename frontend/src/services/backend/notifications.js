@@ -15,17 +15,11 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore/lite';
-import * as v from 'valibot';
 import { runRequest } from './runRequest';
 
 const PAGE_SIZE = 20;
 const WRITE_BATCH_SIZE = 100;
 const FIRST_CURSOR = { isUnreadOnly: true, position: null };
-
-const inboxItemSchema = v.object({
-  ...notificationSchema.entries,
-  isReversal: v.fallback(v.boolean(), false),
-});
 
 /**
  * Returns the sort key of `snapshot` as JSON. An ISO string would drop the microseconds, and the
@@ -47,7 +41,7 @@ function getNextCursor({ isUnreadOnly }, snapshots) {
   return isUnreadOnly ? { isUnreadOnly: false, position: null } : null;
 }
 
-export function createNotificationService({ firestore, fetchDocument }) {
+export function createNotificationService({ firestore, findDocument }) {
   function createInboxQuery(residentId, isUnreadOnly) {
     return query(
       collection(firestore, 'notifications'),
@@ -75,7 +69,7 @@ export function createNotificationService({ firestore, fetchDocument }) {
       (snapshot) => cursor.isUnreadOnly || snapshot.get('readAt') !== null,
     );
     return {
-      items: parseSnapshots(inboxItemSchema, newSnapshots).documents,
+      items: parseSnapshots(notificationSchema, newSnapshots).documents,
       nextCursor: getNextCursor(cursor, snapshots),
     };
   }
@@ -96,14 +90,8 @@ export function createNotificationService({ firestore, fetchDocument }) {
       runRequest(async () => (await getCount(createInboxQuery(residentId, true))).data().count),
 
     /** Resolves to null when the resident has no such notification. */
-    async fetchNotification(notificationId) {
-      try {
-        return await fetchDocument('notifications', notificationId, inboxItemSchema);
-      } catch (error) {
-        if (error.kind === 'not_found') return null;
-        throw error;
-      }
-    },
+    fetchNotification: (notificationId) =>
+      findDocument('notifications', notificationId, notificationSchema),
 
     markRead: (notificationId) =>
       runRequest(() =>
