@@ -8,12 +8,12 @@ import { assertOneOf } from './validation.js';
  * The recordIncidentUpdate trigger then writes the timeline and the notification.
  */
 export async function updateIncident({ incidentId, status, managerNote }) {
+  if (status !== undefined) assertOneOf('status', status, INCIDENT_STATUSES);
   const incident = await loadDocument('incidents', incidentId);
   const changes = {
-    status: status ?? incident.status,
-    managerNote: managerNote ?? incident.managerNote ?? null,
+    ...(status !== undefined && { status }),
+    ...(managerNote !== undefined && { managerNote }),
   };
-  assertOneOf('status', changes.status, INCIDENT_STATUSES);
 
   await getCollection('incidents')
     .doc(incidentId)

@@ -34,8 +34,17 @@ async function createResident({ email, fullName, unitId, phone = null, locale = 
   });
 }
 
+/** Throws in the cases where the server would refuse every invitation of `resident`. */
+function assertInvitable({ id, authUserId, deletionRequestedAt }) {
+  if (deletionRequestedAt) {
+    throw new Error(`resident "${id}" has requested deletion: deletionRequestedAt is set`);
+  }
+  if (!authUserId) throw new Error(`resident "${id}" has no authUserId, as after a sale`);
+}
+
 /** Creates an invitation for the existing resident `residentId`, and returns its token. */
 export async function createInvitation({ residentId }) {
+  assertInvitable(await loadDocument('residents', residentId));
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const expiresAt = Timestamp.fromMillis(
     Date.now() + INVITATION_VALIDITY_DAYS * MILLISECONDS_PER_DAY,

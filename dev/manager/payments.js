@@ -1,4 +1,10 @@
-import { getBusinessDate, getChargeStatus, getYearOfDate, PAYMENT_METHODS } from '@dwira/domain';
+import {
+  getBusinessDate,
+  getChargeStatus,
+  getYearOfDate,
+  PAYMENT_METHODS,
+  sumBy,
+} from '@dwira/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { connectAdmin } from '../admin.js';
 import { allocateAmount, formatReceiptNumber, getReceiptCounterId } from './allocation.js';
@@ -61,13 +67,17 @@ export function reversePayment({ paymentId }) {
     const payment = await loadDocument('payments', paymentId, transaction);
     if (payment.reversedAt) throw new Error(`payment "${paymentId}" is already reversed`);
     const allocations = await findDocuments('allocations', 'paymentId', paymentId, transaction);
+    const chargeIds = [...new Set(allocations.map(({ chargeId }) => chargeId))];
     const charges = await Promise.all(
-      allocations.map(({ chargeId }) => loadDocument('charges', chargeId, transaction)),
+      chargeIds.map((chargeId) => loadDocument('charges', chargeId, transaction)),
     );
 
-    allocations.forEach((allocation, index) => {
-      addPaidCents(transaction, charges[index], -allocation.amountCents);
-    });
+    for (const charge of charges) {
+      // Applying credit can give one payment several allocations to the same charge.
+      const chargeAllocations = allocations.filter(({ chargeId }) => chargeId === charge.id);
+      const allocatedCents = sumBy(chargeAllocations, ({ amountCents }) => amountCents);
+      addPaidCents(transaction, charge, -allocatedCents);
+    }
     transaction.update(getCollection('payments').doc(paymentId), {
       reversedAt: FieldValue.serverTimestamp(),
     });

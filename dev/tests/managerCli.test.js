@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { findDocuments, loadDocument } from '../manager/documents.js';
 import { recordPayment } from '../manager/index.js';
 import { buildCharge, buildIncident } from '../testing/documentBuilders.js';
-import { createResidentAccount, writeDocuments } from '../testing/emulatorData.js';
+import { createResidentAccount, updateDocument, writeDocuments } from '../testing/emulatorData.js';
 import { createClient } from '../testing/functionClient.js';
 
 async function runManager(...commandArguments) {
@@ -40,6 +40,20 @@ test('invite reuses the resident who has the email', async () => {
 
   const invitation = await loadDocument('invitations', extractInvitationToken(output));
   expect(invitation.residentId).toBe(resident.id);
+});
+
+test.each([
+  ['a seller', { authUserId: null }, 'has no authUserId'],
+  ['a resident with deletion pending', { deletionRequestedAt: new Date() }, 'deletionRequestedAt'],
+])('invite refuses %s and names the cause', async (_description, fields, expectedCause) => {
+  const { resident, email } = await createResidentAccount();
+  await updateDocument(`residents/${resident.id}`, fields);
+
+  await expect(runManager('invite', '--email', email)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(expectedCause),
+  });
+  expect(await findDocuments('invitations', 'residentId', resident.id)).toEqual([]);
 });
 
 test('post-charge stores the typed amount in cents and the month of the due date', async () => {

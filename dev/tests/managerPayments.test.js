@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { findDocuments, loadDocument } from '../manager/documents.js';
 import { recordPayment, reversePayment } from '../manager/index.js';
-import { buildBuilding, buildCharge, buildUnit } from '../testing/documentBuilders.js';
+import {
+  buildAllocation,
+  buildBuilding,
+  buildCharge,
+  buildPayment,
+  buildUnit,
+} from '../testing/documentBuilders.js';
 import { writeDocuments } from '../testing/emulatorData.js';
 
 async function createUnitWithCharges(...chargeOverrides) {
@@ -86,6 +92,19 @@ test('a reversal marks the payment and reopens its charge', async () => {
     paidCents: 30_000,
     status: 'overdue',
   });
+});
+
+test('a reversal subtracts both allocations of a payment to one charge', async () => {
+  const { unitId, charges } = await createUnitWithCharges({ paidCents: 100_000 });
+  const payment = buildPayment({ unitId, amountCents: 70_000 });
+  const allocations = [50_000, 20_000].map((amountCents) =>
+    buildAllocation({ paymentId: payment.id, chargeId: charges[0].id, amountCents }),
+  );
+  await writeDocuments({ payments: [payment], allocations });
+
+  await reversePayment({ paymentId: payment.id });
+
+  expect(await loadPaidCents(charges)).toEqual([30_000]);
 });
 
 test('a second reversal is refused', async () => {
