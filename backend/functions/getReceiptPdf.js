@@ -23,5 +23,6 @@ export const getReceiptPdf = defineCallable(
     const pdfBytes = await renderReceiptPdf({ ...receipt, unit, building, locale, issueDate });
     return createPdfResponse(`receipt ${receipt.payment.receiptNumber}`, pdfBytes);
   },
-  { memory: '512MiB' },
+  // The default concurrency of 80 would exceed the memory.
+  { memory: '512MiB', concurrency: 4 },
 );

@@ -24,5 +24,6 @@ export const getStatementPdf = defineCallable(
     const pdfBytes = await renderStatementPdf({ ledger, year, unit, building, locale, issueDate });
     return createPdfResponse(`statement ${year} ${unit.label}`, pdfBytes);
   },
-  { memory: '512MiB' },
+  // A request holds the unit's whole ledger and every page in memory.
+  { memory: '512MiB', concurrency: 1 },
 );

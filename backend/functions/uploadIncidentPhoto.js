@@ -23,6 +23,6 @@ export const uploadIncidentPhoto = defineCallable(
     const url = await storePhoto({ residentId: resident.id, incidentId, photoId }, encodedPhoto);
     return { url };
   },
-  // One request holds about 30 MB of pixels and encoded bytes.
-  { memory: '512MiB', concurrency: 8 },
+  // Eight concurrent uploads of the largest photo peak at about 450 MiB, too near the limit.
+  { memory: '512MiB', concurrency: 4 },
 );
