@@ -52,7 +52,7 @@ export const residentSchema = v.object({
   fullName: text,
   email: text,
   phone: optionalText,
-  unitId: id,
+  unitId: documentIdSchema,
   locale: v.fallback(v.picklist(LOCALES), DEFAULT_LOCALE),
   notifyReminders: enabledByDefault,
   notifyPayments: enabledByDefault,
@@ -82,21 +82,21 @@ export const buildingSchema = v.object({
 
 export const unitSchema = v.object({
   id,
-  buildingId: id,
+  buildingId: documentIdSchema,
   label: text,
   sharePermille: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(1000)), null),
 });
 
 export const invitationSchema = v.object({
   id,
-  residentId: id,
+  residentId: documentIdSchema,
   expiresAt: instant,
   usedAt: optionalInstant,
 });
 
 export const chargeSchema = v.object({
   id,
-  unitId: id,
+  unitId: documentIdSchema,
   label: text,
   period: monthSchema,
   amountCents: cents,
@@ -107,7 +107,7 @@ export const chargeSchema = v.object({
 
 export const paymentSchema = v.object({
   id,
-  unitId: id,
+  unitId: documentIdSchema,
   date: calendarDateSchema,
   amountCents: cents,
   method: createEnumSchema(PAYMENT_METHODS),
@@ -128,7 +128,7 @@ export const allocationSchema = v.object({
 
 export const expenseSchema = v.object({
   id,
-  buildingId: id,
+  buildingId: documentIdSchema,
   date: calendarDateSchema,
   month: monthSchema,
   categoryKey: text,
@@ -149,8 +149,8 @@ const statusChangeSchema = v.object({
 
 export const incidentSchema = v.object({
   id,
-  residentId: id,
-  buildingId: id,
+  residentId: documentIdSchema,
+  buildingId: documentIdSchema,
   category: createEnumSchema(INCIDENT_CATEGORIES),
   title: text,
   description: text,
@@ -164,7 +164,7 @@ export const incidentSchema = v.object({
 
 export const notificationSchema = v.object({
   id,
-  residentId: id,
+  residentId: documentIdSchema,
   type: createEnumSchema(NOTIFICATION_TYPES),
   title: text,
   body: text,
@@ -177,7 +177,7 @@ export const notificationSchema = v.object({
 
 export const deviceTokenSchema = v.object({
   id,
-  residentId: id,
+  residentId: documentIdSchema,
   token: id,
   platform: v.picklist(['ios', 'android']),
   updatedAt: instant,

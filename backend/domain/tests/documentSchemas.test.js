@@ -4,6 +4,8 @@ import {
   buildCharge,
   buildExpense,
   buildPayment,
+  buildResident,
+  buildUnit,
 } from '../../../dev/testing/documentBuilders.js';
 import {
   buildingSchema,
@@ -14,6 +16,7 @@ import {
   parseSnapshots,
   paymentSchema,
   residentSchema,
+  unitSchema,
 } from '../documentSchemas.js';
 
 function createSnapshot(data, id = data.id) {
@@ -37,6 +40,21 @@ test.each([
 
   expect(parseSnapshots(chargeSchema, [snapshot]).malformedIds).toEqual([snapshot.id]);
 });
+
+test.each([
+  ['unitId', 'resident', residentSchema, buildResident],
+  ['unitId', 'charge', chargeSchema, buildCharge],
+  ['unitId', 'payment', paymentSchema, buildPayment],
+  ['buildingId', 'unit', unitSchema, buildUnit],
+  ['buildingId', 'expense', expenseSchema, buildExpense],
+])(
+  'a slash in the %s of any %s is malformed',
+  (fieldName, _documentName, schema, buildDocument) => {
+    const snapshot = createSnapshot(buildDocument({ [fieldName]: 'B/12' }));
+
+    expect(parseSnapshots(schema, [snapshot]).malformedIds).toEqual([snapshot.id]);
+  },
+);
 
 test('a malformed document does not hide the valid ones', () => {
   const expense = buildExpense({ date: '2028-02-29' });

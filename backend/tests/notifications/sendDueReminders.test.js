@@ -141,6 +141,16 @@ test('a malformed charge is logged and skipped', async () => {
   });
 });
 
+test('a slash in the unitId of one resident does not stop the job', async () => {
+  await createCharge(await createResident({ unitId: 'B/12' }));
+  const resident = await createResident();
+  const charge = await createCharge(resident);
+
+  await runJob();
+
+  expect(await readInbox(resident)).toMatchObject([{ targetId: charge.id }]);
+});
+
 test('residents and charges beyond the first page are reminded', async () => {
   const residents = Array.from({ length: 1001 }, () => buildResident({ unitId: randomUUID() }));
   const charges = residents.map(({ unitId }) => buildCharge({ unitId, dueDate: DUE_DATE }));

@@ -122,3 +122,9 @@ test('an item that was read before its event stays read, without a push', async 
   expect((await readInbox(resident))[0].readAt.toDate()).toEqual(readAt);
   expect(gateway.getPushes(token)).toEqual([]);
 });
+
+test('an item with a slash in its residentId is skipped without a retry', async () => {
+  const { runTrigger } = await createPushScenario({ itemFields: { residentId: 'residents/r1' } });
+
+  await expect(runTrigger()).resolves.toBeUndefined();
+});
