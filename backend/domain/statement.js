@@ -39,7 +39,10 @@ function createPaymentEntries(payment) {
   });
   const paymentEntry = createEntry('payment', payment.date, -payment.amountCents);
   if (!isPaymentReversed(payment)) return [paymentEntry];
-  const reversalDate = getBusinessDate(payment.reversedAt);
+  // A post-dated cheque can be reversed before its date, and an earlier entry would show a debt.
+  const reversalDate = [payment.date, getBusinessDate(payment.reversedAt)]
+    .sort(compareDates)
+    .at(-1);
   return [paymentEntry, createEntry('reversal', reversalDate, payment.amountCents)];
 }
 

@@ -77,6 +77,17 @@ describe('buildStatement', () => {
     ]);
   });
 
+  test('a post-dated cheque that is reversed before its date creates no debt', () => {
+    const ledger = buildLedger({
+      payments: [{ date: '2027-02-15', amountCents: 500, reversedAt: '2026-12-20T09:00:00.000Z' }],
+    });
+
+    expect(listRows(buildStatement(ledger, 2027, TODAY))).toEqual([
+      ['2027-02-15', 'payment', -500, -500],
+      ['2027-02-15', 'reversal', 500, 0],
+    ]);
+  });
+
   test('a cancelled charge is listed and counts for nothing', () => {
     const ledger = buildLedger({ charges: [{ dueDate: '2027-01-15', status: 'cancelled' }] });
 
