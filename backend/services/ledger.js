@@ -8,19 +8,23 @@ import {
   paymentSchema,
   sumBy,
 } from '@dwira/domain';
+import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { getAdminFirestore } from './admin.js';
 import { createCallableError } from './callables.js';
 
-function createMalformedError(message) {
-  return createCallableError('failed-precondition', 'ledger_malformed', message);
+/** Logs `malformedIds` of `collection` for the operator, and throws `ledger_malformed`. */
+function refuseLedger(collection, malformedIds, message) {
+  logger.error('Refused a malformed ledger', { collection, malformedIds });
+  throw createCallableError('failed-precondition', 'ledger_malformed', message);
 }
 
 /** Throws when one of `snapshots` is malformed, because a total without it would be wrong. */
 function parseAll(schema, snapshots) {
   const { documents, malformedIds } = parseSnapshots(schema, snapshots);
   if (malformedIds.length > 0) {
-    throw createMalformedError(`document ${malformedIds[0]} has a malformed field`);
+    const collection = snapshots[0].ref.parent.id;
+    refuseLedger(collection, malformedIds, `document ${malformedIds[0]} has a malformed field`);
   }
   return documents;
 }
@@ -93,7 +97,11 @@ export function loadReceipt(paymentId, unitId) {
     const allocations = await loadAllocations(firestore, transaction, { paymentId, unitId });
     const unallocatedCents = payment.amountCents - sumBy(allocations, (item) => item.amountCents);
     if (unallocatedCents < 0) {
-      throw createMalformedError(`allocations of payment ${paymentId} exceed its amountCents`);
+      refuseLedger(
+        'payments',
+        [paymentId],
+        `allocations of payment ${paymentId} exceed its amountCents`,
+      );
     }
     return { payment, allocations, unallocatedCents };
   });

@@ -1,6 +1,9 @@
-import { buildingSchema, parseSnapshot, residentSchema, unitSchema } from '@dwira/domain';
+import { buildingSchema, documentIdSchema, residentSchema, unitSchema } from '@dwira/domain';
+import * as logger from 'firebase-functions/logger';
+import * as v from 'valibot';
 import { getAdminAuth, getAdminFirestore } from './admin.js';
 import { createCallableError } from './callables.js';
+import { parseValidDocument } from './notifications/validDocuments.js';
 
 /** Returns the uid of `auth` (the `auth` of a callable request), or throws when signed out. */
 export function requireUserId(auth) {
@@ -32,7 +35,15 @@ export async function loadLinkedResident(auth) {
       'residentId claim does not name a resident with this authUserId',
     );
   }
-  return parseSnapshot(residentSchema, snapshot);
+  const resident = parseValidDocument(residentSchema, snapshot);
+  if (!resident) {
+    throw createCallableError(
+      'failed-precondition',
+      'resident_malformed',
+      'resident has a malformed field',
+    );
+  }
+  return resident;
 }
 
 /** Returns the resident of `auth` under the same conditions as the Firestore rules. */
@@ -42,11 +53,30 @@ export async function loadActiveResident(auth) {
   return resident;
 }
 
+async function findDocument(collectionName, schema, documentId) {
+  if (!v.is(documentIdSchema, documentId)) return null;
+  const snapshot = await getAdminFirestore().collection(collectionName).doc(documentId).get();
+  return parseValidDocument(schema, snapshot);
+}
+
+/** Returns the `{ unit, building }` of `unitId`. Each is null when missing or malformed. */
+export async function findUnitAndBuilding(unitId) {
+  const unit = await findDocument('units', unitSchema, unitId);
+  const building = unit && (await findDocument('buildings', buildingSchema, unit.buildingId));
+  return { unit, building };
+}
+
 export async function loadUnitAndBuilding(unitId) {
-  const firestore = getAdminFirestore();
-  const unit = parseSnapshot(unitSchema, await firestore.doc(`units/${unitId}`).get());
-  const buildingSnapshot = await firestore.doc(`buildings/${unit.buildingId}`).get();
-  return { unit, building: parseSnapshot(buildingSchema, buildingSnapshot) };
+  const { unit, building } = await findUnitAndBuilding(unitId);
+  if (!building) {
+    logger.error('The unit or its building is missing or malformed', { unitId });
+    throw createCallableError(
+      'failed-precondition',
+      'unit_malformed',
+      'the unit of resident.unitId or its building is missing or malformed',
+    );
+  }
+  return { unit, building };
 }
 
 /** Sets the `residentId` claim of `userId` and keeps the claims that other systems have set. */

@@ -61,3 +61,27 @@ test('loadUnitAndBuilding returns the building of the unit', async () => {
 
   await expect(loadUnitAndBuilding(unit.id)).resolves.toMatchObject({ unit, building });
 });
+
+test.each([
+  ['a missing unit', { id: 'another-unit' }],
+  ['a missing building', { buildingId: 'missing' }],
+  ['a unit without a buildingId', { buildingId: null }],
+  ['a slash in the buildingId', { buildingId: 'buildings/b1' }],
+])('loadUnitAndBuilding refuses %s', async (_, unitOverrides) => {
+  const unit = buildUnit();
+  await writeDocuments({ units: [{ ...unit, ...unitOverrides }] });
+
+  await expect(loadUnitAndBuilding(unit.id)).rejects.toMatchObject({
+    code: 'failed-precondition',
+    details: { reason: 'unit_malformed' },
+  });
+});
+
+test('loadLinkedResident refuses a malformed resident', async () => {
+  const auth = await createResidentAuth({ unitId: 'B/12' });
+
+  await expect(loadLinkedResident(auth)).rejects.toMatchObject({
+    code: 'failed-precondition',
+    details: { reason: 'resident_malformed' },
+  });
+});
