@@ -2,6 +2,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { getAdminAuth, getAdminFirestore } from '../admin.js';
 import { deleteQueryResults } from './deleteQueryResults.js';
 
+export function deleteResidentDeviceTokens(residentId) {
+  const query = getAdminFirestore()
+    .collection('deviceTokens')
+    .where('residentId', '==', residentId);
+  return deleteQueryResults(query);
+}
+
 /** Ends the access of `resident` on every device. A repeated call keeps the first request's date. */
 export async function recordDeletionRequest(resident) {
   const firestore = getAdminFirestore();
@@ -14,8 +21,6 @@ export async function recordDeletionRequest(resident) {
       deletionMailSentAt: FieldValue.delete(),
     });
   });
-  await deleteQueryResults(
-    firestore.collection('deviceTokens').where('residentId', '==', resident.id),
-  );
+  await deleteResidentDeviceTokens(resident.id);
   await getAdminAuth().revokeRefreshTokens(resident.authUserId);
 }

@@ -1,8 +1,9 @@
-import { emailSchema, ERASURE_DELAY_DAYS, MILLISECONDS_PER_DAY } from '@dwira/domain';
+import { ERASURE_DELAY_DAYS, MILLISECONDS_PER_DAY } from '@dwira/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import * as v from 'valibot';
-import { getAdminAuth, getAdminFirestore } from '../admin.js';
+import { getAdminFirestore } from '../admin.js';
+import { eraseAuthUser } from './authUserErasure.js';
 import { deleteQueryResults } from './deleteQueryResults.js';
+import { getRequestTime, isStepPending } from './requestTimes.js';
 
 const DELETED_COLLECTIONS = ['invitations', 'deviceTokens', 'incidentPhotos', 'notifications'];
 
@@ -10,36 +11,10 @@ function queryByResident(collectionName, residentId) {
   return getAdminFirestore().collection(collectionName).where('residentId', '==', residentId);
 }
 
-/** An `erasedAt` before the request belongs to an earlier account of the same resident. */
 export function isErasureDue(residentSnapshot, instant) {
-  const requestedAt = residentSnapshot.get('deletionRequestedAt')?.toMillis();
-  if (!requestedAt || residentSnapshot.get('erasedAt')?.toMillis() >= requestedAt) return false;
-  return instant.getTime() >= requestedAt + ERASURE_DELAY_DAYS * MILLISECONDS_PER_DAY;
-}
-
-/** A sale clears the seller's `authUserId` and leaves the Auth user, which still has the email. */
-async function findAuthUser(residentSnapshot) {
-  const { authUserId, email } = residentSnapshot.data();
-  const parsedEmail = v.safeParse(emailSchema, email);
-  if (!authUserId && !parsedEmail.success) return undefined;
-  const identifier = authUserId ? { uid: authUserId } : { email: parsedEmail.output };
-  const { users } = await getAdminAuth().getUsers([identifier]);
-  return users.find(
-    (user) => user.uid === authUserId || user.customClaims?.residentId === residentSnapshot.id,
-  );
-}
-
-/** Keeps an Auth user that the manager has since linked to another resident. */
-async function deleteAuthUser(residentSnapshot) {
-  const user = await findAuthUser(residentSnapshot);
-  if (!user) return;
-  const { docs: linkedResidents } = await getAdminFirestore()
-    .collection('residents')
-    .where('authUserId', '==', user.uid)
-    .get();
-  if (linkedResidents.every(({ id }) => id === residentSnapshot.id)) {
-    await getAdminAuth().deleteUser(user.uid);
-  }
+  if (!isStepPending(residentSnapshot, 'erasedAt')) return false;
+  const dueTime = getRequestTime(residentSnapshot) + ERASURE_DELAY_DAYS * MILLISECONDS_PER_DAY;
+  return instant.getTime() >= dueTime;
 }
 
 /** The manager's note goes too: it is free text, and can quote the resident's contact details. */
@@ -56,7 +31,7 @@ async function eraseIncidentContent(residentId) {
 export async function eraseResident(residentReference, instant) {
   const snapshot = await residentReference.get();
   if (!isErasureDue(snapshot, instant)) return;
-  await deleteAuthUser(snapshot);
+  await eraseAuthUser(snapshot);
   await eraseIncidentContent(snapshot.id);
   for (const collectionName of DELETED_COLLECTIONS) {
     await deleteQueryResults(queryByResident(collectionName, snapshot.id));

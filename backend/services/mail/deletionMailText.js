@@ -1,6 +1,9 @@
 import { addDaysToDate, ERASURE_DELAY_DAYS, formatDate, getBusinessDate } from '@dwira/domain';
 
 const MAX_FIELD_LENGTH = 120;
+const UNKNOWN_VALUE = '?';
+const OPERATOR_PREFACE = `Ce message n’a pas pu être remis au gestionnaire de l’immeuble. Merci de le lui transmettre.
+This message could not be delivered to the building’s manager. Please forward it to them.`;
 
 /** Returns `text` as one bounded line, so that a stored name cannot add lines to the mail. */
 function convertToSingleLine(text) {
@@ -41,14 +44,17 @@ From ${formatDate(fields.erasureDate, 'en')}, their account, contact details, in
 If the resident changes their mind, cancel the request in your management console before that date. Please also review any copies of their data that you keep outside Dwira.`;
 }
 
-/** Returns the manager's mail in French and English: a building record has no language. */
+/**
+ * Returns the manager's mail in French and English: a building record has no language.
+ * `unit` and `building` can be null.
+ */
 export function composeDeletionMail({ resident, unit, building }) {
   const requestDate = getBusinessDate(resident.deletionRequestedAt);
   const fields = {
     residentId: resident.id,
     residentName: convertToSingleLine(resident.fullName),
-    buildingName: convertToSingleLine(building.name),
-    unitLabel: convertToSingleLine(unit.label),
+    buildingName: convertToSingleLine(building?.name ?? UNKNOWN_VALUE),
+    unitLabel: convertToSingleLine(unit?.label ?? UNKNOWN_VALUE),
     requestDate,
     erasureDate: addDaysToDate(requestDate, ERASURE_DELAY_DAYS),
   };
@@ -56,4 +62,9 @@ export function composeDeletionMail({ resident, unit, building }) {
     subject: `Demande de suppression de données – ${fields.buildingName}, ${fields.unitLabel}`,
     text: `${composeFrenchText(fields)}\n\n———\n\n${composeEnglishText(fields)}\n`,
   };
+}
+
+/** Returns the manager's `mail` with a preface that asks the operator to forward it. */
+export function composeOperatorMail(mail) {
+  return { ...mail, text: `${OPERATOR_PREFACE}\n\n———\n\n${mail.text}` };
 }

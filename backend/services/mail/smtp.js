@@ -3,7 +3,10 @@ import { requireSetting } from '../../config/requiredSettings.js';
 
 const SMTP_TIMEOUT_MILLISECONDS = 15_000;
 
-/** Sends a plain-text mail through the server at SMTP_URL, over TLS unless it is on loopback. */
+/**
+ * Sends a plain-text mail through the server at SMTP_URL, over TLS unless it is on loopback.
+ * The error of a refused mail has the server's `responseCode`.
+ */
 export async function sendMail({ recipientAddress, subject, text }) {
   const smtpUrl = requireSetting('SMTP_URL');
   // The error of `new URL` quotes its input, which holds the password.
@@ -21,8 +24,7 @@ export async function sendMail({ recipientAddress, subject, text }) {
     await transport.sendMail({ from, to: { address: recipientAddress }, subject, text });
   } catch ({ code, command, responseCode }) {
     // The server's reply can quote the recipient's address, which must stay out of the log.
-    throw new Error(
-      `SMTP delivery failed: code=${code} command=${command} responseCode=${responseCode}`,
-    );
+    const message = `SMTP delivery failed: code=${code} command=${command} responseCode=${responseCode}`;
+    throw Object.assign(new Error(message), { responseCode });
   }
 }
