@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MILLISECONDS_PER_DAY } from '@dwira/domain';
-import { expect, test } from 'vitest';
+import { Transaction } from 'firebase-admin/firestore';
+import { afterEach, expect, test, vi } from 'vitest';
 import { connectAdmin } from '../../../dev/admin.js';
 import { buildIncident } from '../../../dev/testing/documentBuilders.js';
 import { writeDocuments } from '../../../dev/testing/emulatorData.js';
@@ -9,6 +10,8 @@ import { deleteOrphanPhotos } from '../../functions/deleteOrphanPhotos.js';
 import { storePhoto } from '../../services/photos/photoUploads.js';
 
 const { firestore } = connectAdmin('demo-orphan-photos');
+
+afterEach(() => vi.restoreAllMocks());
 
 function runJob(daysFromNow = 0) {
   const scheduleTime = new Date(Date.now() + daysFromNow * MILLISECONDS_PER_DAY).toISOString();
@@ -26,6 +29,26 @@ function buildPhotoIds() {
 async function loadPhotos({ incidentId }) {
   const query = firestore.collection('incidentPhotos').where('incidentId', '==', incidentId);
   return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** Runs the job, and awaits `interruptJob` between its read of the expired photos and its writes. */
+function runInterruptedJob(interruptJob) {
+  vi.spyOn(Transaction.prototype, 'getAll').mockImplementationOnce(async function (...parameters) {
+    await interruptJob();
+    return this.getAll(...parameters);
+  });
+  return runJob();
+}
+
+/** Starts an upload, and waits until its first attempt has committed or a lock has aborted it. */
+async function attemptUpload(photoIds) {
+  const writeSpy = vi.spyOn(Transaction.prototype, 'set');
+  const completion = storePhoto(photoIds, {});
+  let isStored = false;
+  completion.then(() => (isStored = true));
+  // An attempt to replace a photo makes one write, so a second write is a retry.
+  await vi.waitUntil(() => isStored || writeSpy.mock.calls.length > 1, { timeout: 50_000 });
+  return { completion };
 }
 
 test.each([
@@ -85,8 +108,12 @@ test('an expired photo that is uploaded again while the job runs remains', async
       buildExpiredPhoto({ id: `${residentId}_${incidentId}_${photoId}`, incidentId }),
     ],
   });
+  let upload;
 
-  await Promise.all([runJob(), storePhoto(photoIds, {})]);
+  await runInterruptedJob(async () => {
+    upload = await attemptUpload(photoIds);
+  });
+  await upload.completion;
 
   expect(await loadPhotos(photoIds)).toHaveLength(1);
 });
