@@ -7,7 +7,7 @@ import { useFormats } from '../hooks/useFormats';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useRefresh } from '../hooks/useRefresh';
 import { size, space } from '../theme/tokens';
-import { AppText } from './ui/AppText';
+import { LiveText } from './ui/LiveText';
 import { Icon } from './ui/Icon';
 import { TextButton } from './ui/TextButton';
 
@@ -30,9 +30,9 @@ export function OfflineBanner({ query }) {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} tone="warning" />
-      <AppText variant="secondaryStrong" tone="warning" aria-live="polite" style={styles.message}>
+      <LiveText isAlert variant="secondaryStrong" tone="warning" style={styles.message}>
         {t('common.offlineBanner', { time })}
-      </AppText>
+      </LiveText>
       {isRefreshing ? (
         <ActivityIndicator color={colors.tones.warning.text} />
       ) : (

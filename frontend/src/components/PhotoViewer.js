@@ -33,10 +33,7 @@ function ViewerContent({ sources, initialIndex, onClose }) {
   }
 
   return (
-    <View
-      onAccessibilityEscape={onClose}
-      style={{ flex: 1, backgroundColor: colors.viewerBackground }}
-    >
+    <View style={{ flex: 1, backgroundColor: colors.viewerBackground }}>
       <Pager index={index} pageWidth={width} isSwipeEnabled={!isZoomed} onIndexChange={showPhoto}>
         {sources.map((source, photoIndex) => (
           <ZoomablePhoto

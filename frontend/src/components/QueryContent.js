@@ -16,7 +16,8 @@ export function QueryContent({ query, skeleton, header, children }) {
   const navigation = useNavigation();
   const { data, error, isPending, isFetching } = query;
 
-  if (data !== undefined && data !== null) {
+  // A document that has become malformed leaves its previous value in `data`.
+  if (data !== undefined && data !== null && error?.kind !== 'malformed') {
     return (
       <>
         <OfflineBanner query={query} />

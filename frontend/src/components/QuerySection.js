@@ -6,7 +6,9 @@ import { Skeleton } from './ui/Skeleton';
 /** Renders `children(data)` for one section of a screen, or the state of its `query` inline. */
 export function QuerySection({ query, children }) {
   const { t } = useTranslation();
-  if (query.data !== undefined) return children(query.data);
+  // The offline banner dates the cached data. Any other failure would leave it undated.
+  const canShowData = !query.isError || query.error.kind === 'offline';
+  if (query.data !== undefined && canShowData) return children(query.data);
   if (!query.isError) return <Skeleton rowCount={1} isInline />;
 
   return (

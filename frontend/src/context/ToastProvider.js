@@ -11,7 +11,8 @@ export function ToastProvider({ children }) {
 
   const showToast = useCallback((message, tone = 'success') => {
     setToast({ message, tone });
-    AccessibilityInfo.announceForAccessibility(message);
+    // A "danger" notice announces itself.
+    if (tone !== 'danger') AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   useEffect(() => {

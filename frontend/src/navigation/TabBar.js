@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { useStyles } from '../context/ThemeProvider';
 import { radius, size, space } from '../theme/tokens';
+
+/** iOS has no trait for "tab", and would read it as plain text. */
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const ICON_BY_ROUTE_NAME = {
   Payments: 'receipt',
@@ -19,7 +22,11 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+    <View
+      role="tablist"
+      testID="tab-bar"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
+    >
       {state.routes.map((route, index) => {
         const isActive = index === state.index;
         const color = isActive ? 'primary' : 'muted';
@@ -28,7 +35,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isActive}
             onPress={() => navigation.navigate(route.name, route.params)}

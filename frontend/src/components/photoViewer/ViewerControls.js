@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../context/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { LiveText } from '../ui/LiveText';
 import { IconButton } from '../ui/IconButton';
 
 /** The close button and, with several photos, the counter between two arrows. */
@@ -31,9 +31,9 @@ export function ViewerControls({ index, photoCount, onIndexChange, onClose }) {
             isDisabled={index === 0}
             onPress={() => onIndexChange(index - 1)}
           />
-          <AppText variant="bodyStrong" color="onNavy" aria-live="polite">
+          <LiveText variant="bodyStrong" color="onNavy">
             {t('expenses.photoViewer.counter', { number: index + 1, total: photoCount })}
-          </AppText>
+          </LiveText>
           <IconButton
             icon="chevron-forward"
             label={t('expenses.photoViewer.next')}

@@ -24,7 +24,12 @@ export function Dialog({
 
   return (
     <Overlay isVisible={isVisible} onRequestClose={() => onAnswer(false)} onClosed={onClosed}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.scrollContent} bounces={false}>
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.scrollContent}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="alertdialog" testID="dialog" style={styles.dialog}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'gold'} isLarge />
           <AppText role="heading" variant="title" isCentered>

@@ -3,6 +3,7 @@ import { useTheme } from '../../context/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LiveText } from './LiveText';
 import { TextButton } from './TextButton';
 
 const ICON_BY_TONE = {
@@ -15,7 +16,7 @@ const ICON_BY_TONE = {
 export function Notice({ tone = 'gold', icon, title, message, actionLabel, onAction }) {
   const { fill, border } = useTheme().colors.tones[tone];
   const textTone = tone === 'gold' ? undefined : tone;
-  const isAlert = tone === 'danger';
+  const messageProps = { variant: title ? 'body' : 'secondary', tone: textTone, children: message };
 
   return (
     <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
@@ -26,14 +27,7 @@ export function Notice({ tone = 'gold', icon, title, message, actionLabel, onAct
             {title}
           </AppText>
         )}
-        <AppText
-          variant={title ? 'body' : 'secondary'}
-          tone={textTone}
-          role={isAlert ? 'alert' : undefined}
-          aria-live={isAlert ? 'polite' : undefined}
-        >
-          {message}
-        </AppText>
+        {tone === 'danger' ? <LiveText isAlert {...messageProps} /> : <AppText {...messageProps} />}
         {onAction && (
           <TextButton
             label={actionLabel}

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { Modal, Platform } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { Modal, Platform, View } from 'react-native';
 import { useIsLocked } from '../../context/LockedContext';
 
 /**
@@ -9,8 +10,16 @@ import { useIsLocked } from '../../context/LockedContext';
  */
 export function Overlay({ isVisible, onRequestClose, onClosed, children }) {
   const isLocked = useIsLocked();
+  const navigation = use(NavigationContext);
   const wasVisible = useRef(isVisible);
   const reportClosed = useEffectEvent(() => onClosed?.());
+  const requestClose = useEffectEvent(onRequestClose);
+
+  // A push tap can open another screen, and a native modal would stay above it.
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    return navigation?.addListener('blur', () => requestClose());
+  }, [isVisible, navigation]);
 
   // Android has no onDismiss event.
   useEffect(() => {
@@ -28,7 +37,9 @@ export function Overlay({ isVisible, onRequestClose, onClosed, children }) {
       onRequestClose={onRequestClose}
       onDismiss={isVisible ? undefined : onClosed}
     >
-      {children}
+      <View collapsable={false} onAccessibilityEscape={onRequestClose} style={{ flex: 1 }}>
+        {children}
+      </View>
     </Modal>
   );
 }

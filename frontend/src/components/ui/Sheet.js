@@ -26,6 +26,7 @@ export function Sheet({ isVisible, title, onClose, onClosed, children }) {
           <View style={styles.handle} />
           <ScrollView
             bounces={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
             {Boolean(title) && (

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../../context/ThemeProvider';
 import { radius, size, space } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { LiveText } from './LiveText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { SplitRow } from './SplitRow';
@@ -71,9 +72,9 @@ export function TextField({
         )}
       </View>
       {Boolean(errorMessage) && (
-        <AppText variant="secondary" tone="danger" role="alert" aria-live="polite">
+        <LiveText isAlert variant="secondary" tone="danger">
           {errorMessage}
-        </AppText>
+        </LiveText>
       )}
       {Boolean(hint) && !errorMessage && (
         <AppText variant="secondary" color="muted">

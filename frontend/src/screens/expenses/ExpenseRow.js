@@ -9,7 +9,7 @@ import { getCategoryIcon } from './categoryIcons';
 export function ExpenseRow({ expense, categoryLabel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, formatMoney, formatShortDate } = useFormats();
+  const { formatMoney, formatShortDate } = useFormats();
   const isRefund = expense.amountCents < 0;
   const hasAttachment = expense.attachmentUrl !== null;
   const title = expense.description || categoryLabel;
@@ -31,7 +31,7 @@ export function ExpenseRow({ expense, categoryLabel }) {
       }
       title={title}
       subtitle={subtitleParts.join(' · ')}
-      amount={formatAmount(expense.amountCents)}
+      amount={formatMoney(expense.amountCents)}
       trailing={hasAttachment && <Icon name="attach" size={18} color="muted" />}
       onPress={() =>
         navigation.navigate('ExpenseDetail', { expenseId: expense.id, month: expense.month })

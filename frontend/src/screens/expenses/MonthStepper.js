@@ -2,7 +2,7 @@ import { addMonthsToMonth } from '@dwira/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
+import { LiveText } from '../../components/ui/LiveText';
 import { Icon } from '../../components/ui/Icon';
 import { Sheet } from '../../components/ui/Sheet';
 import { Touchable } from '../../components/ui/Touchable';
@@ -38,9 +38,9 @@ export function MonthStepper({ month, monthRange, onChange }) {
           style={styles.monthButton}
         >
           <Icon name="calendar-outline" size={18} color="goldIcon" />
-          <AppText variant="bodyStrong" isCentered aria-live="polite" style={styles.monthLabel}>
+          <LiveText variant="bodyStrong" isCentered style={styles.monthLabel}>
             {formatMonth(month)}
-          </AppText>
+          </LiveText>
           <Icon name="chevron-down" size={14} color="muted" />
         </Touchable>
       </PeriodStepper>

@@ -1,7 +1,7 @@
 import { getYearOfDate } from '@dwira/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
+import { LiveText } from '../../components/ui/LiveText';
 import { IconButton } from '../../components/ui/IconButton';
 
 /** Previous and next arrows around `children`. `onStep` receives -1 or 1. */
@@ -37,9 +37,9 @@ export function YearStepper({ year, monthRange, onChange }) {
       isLast={year >= getYearOfDate(monthRange.lastMonth)}
       onStep={(step) => onChange(year + step)}
     >
-      <AppText role="heading" variant="section" isCentered aria-live="polite">
+      <LiveText role="heading" variant="section" isCentered>
         {year}
-      </AppText>
+      </LiveText>
     </PeriodStepper>
   );
 }

@@ -2,6 +2,7 @@ import { INCIDENT_CATEGORIES } from '@dwira/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
+import { LiveText } from '../../components/ui/LiveText';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { useStyles } from '../../context/ThemeProvider';
@@ -42,9 +43,9 @@ export function CategoryPicker({ selectedCategory, errorMessage, isDisabled, onS
         {INCIDENT_CATEGORIES.map(renderOption)}
       </View>
       {Boolean(errorMessage) && (
-        <AppText variant="secondary" tone="danger" role="alert" aria-live="polite">
+        <LiveText isAlert variant="secondary" tone="danger">
           {errorMessage}
-        </AppText>
+        </LiveText>
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoViewer } from '../../components/PhotoViewer';
-import { AppText } from '../../components/ui/AppText';
+import { LiveText } from '../../components/ui/LiveText';
 import { Icon } from '../../components/ui/Icon';
 import { useIncidentPhotos } from '../../hooks/useIncidents';
 import { PhotoTile, PhotoTileRow } from './PhotoTile';
@@ -40,9 +40,9 @@ export function IncidentPhotos({ photoUrls }) {
     <>
       <PhotoTileRow>{photoUrls.map(renderTile)}</PhotoTileRow>
       {photoUrls.some(hasFailed) && (
-        <AppText variant="secondary" tone="warning" aria-live="polite">
+        <LiveText isAlert variant="secondary" tone="warning">
           {t('incidents.photos.loadFailed')}
-        </AppText>
+        </LiveText>
       )}
       <PhotoViewer
         sources={fullSources}

@@ -12,12 +12,14 @@ export function YearTotalsCard({ statement: { year, chargedCents, paidCents } })
 
   return (
     <Card testID="year-totals" style={styles.card}>
-      <YearTotal label={t('statement.charged', { year })} amountCents={chargedCents} />
-      <YearTotal
-        label={t(paidKey, { year })}
-        amountCents={Math.abs(paidCents)}
-        tone={paidCents > 0 ? 'success' : undefined}
-      />
+      <View style={styles.totals}>
+        <YearTotal label={t('statement.charged', { year })} amountCents={chargedCents} />
+        <YearTotal
+          label={t(paidKey, { year })}
+          amountCents={Math.abs(paidCents)}
+          tone={paidCents > 0 ? 'success' : undefined}
+        />
+      </View>
     </Card>
   );
 }
@@ -38,6 +40,8 @@ function YearTotal({ label, amountCents, tone }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingVertical: space.md },
+  card: { paddingVertical: space.md },
+  // Yoga resolves a child's percentage width against the padded size, so this view has no padding.
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   total: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCharge, createResidentAccount, writeDocuments } from '../support/emulators';
 import {
   addInboxItems,
@@ -12,6 +12,7 @@ import { createTestDevice } from '../support/testDevice';
 import {
   findBalanceCard,
   launchSignedIn,
+  openTab,
   pressControl,
   submitSignIn,
   waitUntilCached,
@@ -118,4 +119,17 @@ test('a push whose notification was deleted shows "Not found"', async () => {
   await tapPush(device, { notificationId: 'deleted', residentId: account.resident.id });
 
   expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});
+
+test('a tap closes the sheet that is open on the previous screen', async () => {
+  const account = await createResidentAccount();
+  const device = await launchSignedIn(account);
+  await openTab('Settings');
+  await pressControl(/Language/);
+
+  await tapPush(device, { residentId: account.resident.id });
+
+  await waitFor(() =>
+    expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull(),
+  );
 });

@@ -28,8 +28,12 @@ export async function fillField(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-export function openTab(name) {
-  return pressControl(name, 'tab');
+export async function findTab(name) {
+  return within(await screen.findByTestId('tab-bar')).findByLabelText(name);
+}
+
+export async function openTab(name) {
+  await pressElement(await findTab(name));
 }
 
 /** Fills and submits the English sign-in form. */
@@ -55,7 +59,7 @@ export async function findBalanceCard() {
 export async function launchSignedIn(account, device = createTestDevice()) {
   await device.launch();
   await submitSignIn(account);
-  await screen.findAllByRole('tab');
+  await screen.findByTestId('tab-bar');
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
   return device;
 }
