@@ -1,6 +1,7 @@
 const { version } = require('../package.json');
 const purposeStrings = require('./purposeStrings.json');
 const { withCleartextTraffic } = require('./withCleartextTraffic');
+const { withSingleUseLaunchLink } = require('./withSingleUseLaunchLink');
 
 const NAVY = '#0A1628';
 const GOLD = '#D4AF37';
@@ -72,7 +73,9 @@ function createAppConfig({
     },
     plugins: [
       [withCleartextTraffic, { isAllowed: isDevelopment }],
+      withSingleUseLaunchLink,
       ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+      withSingleUseLaunchLink,
       ['expo-image-picker', { microphonePermission: false }],
       'expo-local-authentication',
       // supportsRTL and forcesRTL are omitted: on iOS they overwrite I18nManager.forceRTL at each start.
