@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { isLockTimeoutExceeded } from '../utils/lockTimeout';
 import { readLockRecord, writeLockRecord } from './lockRecord';
@@ -26,7 +27,12 @@ export function createAppLock({ services, session, userId }) {
   let isStopped = false;
 
   const readClocks = () => ({ wallTime: clock.getCurrentTime(), monotonicTime: performance.now() });
-  const lock = () => setState({ status: 'locked', isPromptDue: true });
+
+  function lock() {
+    setState({ status: 'locked', isPromptDue: true });
+    // An open iOS share sheet stays above the lock screen, and could still export its PDF.
+    if (Platform.OS === 'ios') Promise.allSettled([services.files.deleteAllFiles()]);
+  }
 
   async function refreshAvailability() {
     setState({ availability: await biometrics.getAvailability().catch(() => NO_BIOMETRICS) });

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { useAppLock, useAppLockState } from '../../context/AppLockContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { MAX_FAILED_PROMPT_COUNT } from '../../state/appLock';
 import { ICON_BY_BIOMETRIC_KIND } from './biometricIcons';
 import { LockLayout } from './LockLayout';
@@ -10,6 +11,8 @@ export function LockScreen() {
   const { t } = useTranslation();
   const appLock = useAppLock();
   const { availability, record, isAppActive, isPromptDue, isPrompting } = useAppLockState();
+  // A password needs the server, so choosing it offline would leave no way in.
+  const isOnline = useIsOnline();
   const remainingPromptCount = MAX_FAILED_PROMPT_COUNT - record.failedPromptCount;
   const hasFailed = record.failedPromptCount > 0 && remainingPromptCount > 0;
 
@@ -17,7 +20,8 @@ export function LockScreen() {
     appLock.unlock({
       promptMessage: t('lock.unlockPrompt'),
       cancelLabel: t('common.cancel'),
-      fallbackLabel: t('lock.usePassword'),
+      // An empty label removes the password button of the iOS prompt.
+      fallbackLabel: isOnline ? t('lock.usePassword') : '',
     });
   }
   const unlockAutomatically = useEffectEvent(unlock);
@@ -44,6 +48,7 @@ export function LockScreen() {
       <Button
         label={t('lock.usePassword')}
         variant="outlineOnNavy"
+        isDisabled={!isOnline}
         onPress={appLock.requirePassword}
       />
     </LockLayout>

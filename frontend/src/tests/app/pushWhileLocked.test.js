@@ -13,16 +13,17 @@ import {
   tapPush,
   waitUntilRead,
 } from '../support/notificationActions';
+import { createTestDevice } from '../support/testDevice';
 import { pressControl, submitSignIn } from '../support/userActions';
 
 const ITEM_BODY = 'Room 2, at 10:00';
 const COVERED = { includeHiddenElements: true };
 
 test('the permission explanation waits until the biometric opt-in is answered', async () => {
-  const { device } = await launchToOptIn();
-  await screen.findByTestId('balance-card', COVERED);
+  const device = createTestDevice();
   device.push.setPermissionStatus('undetermined');
-  await device.leaveAndReturn();
+  await launchToOptIn('fingerprint', device);
+  await screen.findByTestId('balance-card', COVERED);
   expect(screen.queryByTestId('dialog', COVERED)).toBeNull();
 
   await pressControl('Not now');

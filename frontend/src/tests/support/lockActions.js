@@ -7,9 +7,8 @@ export const LOCK_TITLE = 'Dwira is locked';
 export const PASSWORD_NOTICE = 'Enter your password to unlock Dwira.';
 
 /** Signs a new account in on a phone that has biometrics. Resolves to `{ account, device }`. */
-export async function launchToOptIn(kind = 'fingerprint') {
+export async function launchToOptIn(kind = 'fingerprint', device = createTestDevice()) {
   const account = await createAccountInArrears();
-  const device = createTestDevice();
   device.biometrics.setAvailability({ isAvailable: true, kind });
   await device.launch();
   await submitSignIn(account);
