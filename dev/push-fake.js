@@ -26,6 +26,7 @@ export function createPushFake({
     permissionRequestCount: 0,
     token,
     isRegistered: false,
+    residentId: null,
     pendingOpenPayload: null,
   };
   const tokenHandlers = createListenerSet();
@@ -53,6 +54,9 @@ export function createPushFake({
       state.isRegistered = false;
       state.pendingOpenPayload = null;
     },
+    setResidentId(residentId) {
+      state.residentId = residentId;
+    },
     onTokenChange: tokenHandlers.subscribe,
     onReceive: receiveHandlers.subscribe,
     onOpen(handler) {
@@ -62,6 +66,7 @@ export function createPushFake({
     },
 
     // Scripting and inspection. The real service has none of these.
+    getResidentId: () => state.residentId,
     getToken: () => state.token,
     isRegistered: () => state.isRegistered,
     getPermissionRequestCount: () => state.permissionRequestCount,

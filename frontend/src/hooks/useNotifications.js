@@ -79,7 +79,9 @@ function useUpdateCachedInbox() {
   const queryClient = useQueryClient();
   const { clock } = useServices();
 
-  return function updateCachedInbox({ isMarked, getUnreadCount }) {
+  return async function updateCachedInbox({ isMarked, getUnreadCount }) {
+    // A read that began before the write would restore the unread state.
+    await queryClient.cancelQueries({ queryKey: INBOX_QUERY_KEY });
     const readAt = new Date(clock.getCurrentTime()).toISOString();
     const markItem = (item) => (isMarked(item) ? { ...item, readAt } : item);
     const markPage = (page) => ({ ...page, items: page.items.map(markItem) });

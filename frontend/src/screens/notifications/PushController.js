@@ -29,6 +29,11 @@ export function PushController() {
     if (payload.residentId === resident.id) openNotification(payload);
   });
 
+  useEffect(() => {
+    push.setResidentId(resident.id);
+    return () => push.setResidentId(null);
+  }, [push, resident.id]);
+
   useEffect(() => push.onReceive((payload) => handleReceive(payload)), [push]);
 
   useEffect(() => {

@@ -6,13 +6,15 @@ import { loadOpenedPushIds } from './openedPushIds';
 const ANDROID_CHANNEL_ID = 'default';
 const TOKEN_TIMEOUT_MILLISECONDS = 10_000;
 
-const FOREGROUND_BEHAVIOR = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  // Android shows no banner for a silent notification.
-  shouldPlaySound: true,
-  shouldSetBadge: false,
-};
+function getForegroundBehavior(isShown) {
+  return {
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: isShown,
+    shouldSetBadge: false,
+  };
+}
 
 /** Resolves to the result of `promise`, or to null after TOKEN_TIMEOUT_MILLISECONDS. */
 function limitDuration(promise) {
@@ -41,6 +43,7 @@ function getPayload(notification) {
 export function createPushService() {
   const openHandlers = new Set();
   const openedPushIds = loadOpenedPushIds();
+  let residentId = null;
   let hasRequestedPermission = false;
 
   /** Without a handler, the library keeps `response` as its last response for `onOpen`. */
@@ -93,13 +96,22 @@ export function createPushService() {
     );
   }
 
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  Notifications.setNotificationHandler({
+    handleNotification: async (notification) =>
+      getForegroundBehavior(
+        residentId !== null && getPayload(notification).residentId === residentId,
+      ),
+  });
   Notifications.addNotificationResponseReceivedListener(deliverResponse);
 
   return {
     getPermissionStatus,
     register,
     unregister,
+    /** In the foreground, only a push for `nextResidentId` shows a banner; none does for null. */
+    setResidentId(nextResidentId) {
+      residentId = nextResidentId;
+    },
     /** `handler` must not call `register`: the library emits this event for each token request. */
     onTokenChange(handler) {
       const subscription = Notifications.addPushTokenListener((devicePushToken) =>

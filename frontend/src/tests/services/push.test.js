@@ -189,12 +189,15 @@ describe('onTokenChange and onReceive', () => {
     expect(handler).not.toHaveBeenCalled();
   });
 
-  test('a push shows a banner in the foreground', async () => {
-    createPushService();
+  test.each([
+    ["the resident's push shows a banner", PAYLOAD.residentId, true],
+    ["another resident's push shows no banner", 'other-resident', false],
+  ])('%s in the foreground', async (description, residentId, shouldShowBanner) => {
+    createPushService().setResidentId(residentId);
 
     const [{ handleNotification }] = Notifications.setNotificationHandler.mock.calls[0];
 
-    expect(await handleNotification(buildNotification())).toMatchObject({ shouldShowBanner: true });
+    expect(await handleNotification(buildNotification())).toMatchObject({ shouldShowBanner });
   });
 });
 
