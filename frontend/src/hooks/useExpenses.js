@@ -13,6 +13,7 @@ import {
   recordMonthView,
 } from '../state/expenseMonthCache';
 import { ESSENTIAL_QUERY_META } from '../state/queryCache';
+import { selectDocument } from '../utils/selectDocument';
 import { useScreenQuery } from './useScreenQuery';
 
 function createCategoriesQuery(services) {
@@ -72,7 +73,8 @@ export function useExpenseMonth(month) {
 export function useExpense(expenseId, month) {
   const expenseQuery = useScreenQuery({
     ...createMonthQuery(useServices(), useProfile().building.id, month),
-    select: ({ expenses }) => expenses.find(({ id }) => id === expenseId) ?? null,
+    select: ({ expenses, hasMalformedExpense }) =>
+      selectDocument(expenses, expenseId, hasMalformedExpense),
   });
   return useCategoryLabels(expenseQuery);
 }

@@ -2,7 +2,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useProfile } from '../context/ProfileContext';
 import { useServices } from '../context/ServicesContext';
-import { RequestError } from '../utils/requestErrors';
+import { selectDocument } from '../utils/selectDocument';
 import { useScreenQuery } from './useScreenQuery';
 
 function useIncidentsQueryOptions() {
@@ -24,10 +24,8 @@ export function useIncident(incidentId) {
   return useScreenQuery({
     ...useIncidentsQueryOptions(),
     staleTime: 0,
-    select({ incidents, malformedIds }) {
-      if (malformedIds.includes(incidentId)) throw new RequestError('malformed');
-      return incidents.find(({ id }) => id === incidentId) ?? null;
-    },
+    select: ({ incidents, malformedIds }) =>
+      selectDocument(incidents, incidentId, malformedIds.includes(incidentId)),
   });
 }
 

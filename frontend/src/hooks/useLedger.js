@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { useProfile } from '../context/ProfileContext';
 import { useServices } from '../context/ServicesContext';
 import { ESSENTIAL_QUERY_META } from '../state/queryCache';
+import { selectDocument } from '../utils/selectDocument';
 import { useScreenQuery } from './useScreenQuery';
 
 export function createLedgerQuery(services, unitId) {
@@ -22,7 +23,7 @@ export function useLedger(options) {
 export function useCharge(chargeId) {
   return useLedger({
     select(ledger) {
-      const charge = ledger.charges.find(({ id }) => id === chargeId);
+      const charge = selectDocument(ledger.charges, chargeId, ledger.hasMalformedCharge);
       return charge ? { charge, ledger } : null;
     },
   });
@@ -32,7 +33,7 @@ export function useCharge(chargeId) {
 export function usePayment(paymentId) {
   return useLedger({
     select(ledger) {
-      const payment = ledger.payments.find(({ id }) => id === paymentId);
+      const payment = selectDocument(ledger.payments, paymentId, ledger.hasMalformedPayment);
       return payment ? { payment, ledger } : null;
     },
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { deleteDocument, getDateFromToday, manager } from '../support/emulators';
+import { deleteDocument, getDateFromToday, manager, updateDocument } from '../support/emulators';
 import {
   createAccountInArrears,
   createAccountWithCharges,
@@ -66,6 +66,18 @@ describe('Charge detail', () => {
 
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
     expect(screen.getByText('Amount paid')).toBeOnTheScreen();
+  });
+
+  test('a charge that becomes malformed says so and shows no amount', async () => {
+    const account = await createAccountInArrears();
+    const device = await launchSignedIn(account);
+    await pressText('Elevator works');
+    await updateDocument(`charges/${account.charges[1].id}`, { amountCents: '1200' });
+
+    await device.leaveAndReturn();
+
+    expect(await screen.findByText('This record contains an error')).toBeOnTheScreen();
+    expect(screen.queryByText('Amount paid')).toBeNull();
   });
 
   test('a charge that the manager deletes shows "Not found" and keeps the session', async () => {
