@@ -30,7 +30,7 @@ async function loadScenes(namePrefixes) {
 async function captureScene(browser, scene, variantName) {
   const variant = VARIANTS[variantName];
   const residentId = scene.residentId ?? variant.residentId;
-  const app = await openPreview(browser, { ...variant, residentId, search: scene.search });
+  const app = await openPreview(browser, { ...variant, search: scene.search });
 
   async function capture(imageName) {
     await delay(ANIMATION_DURATION_MS);

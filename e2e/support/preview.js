@@ -15,11 +15,10 @@ function translate(locale, key) {
   return text;
 }
 
-/** Runs in the page. The stored choice keeps the app from writing `locale` to a seeded resident. */
-function storeSettings({ locale, residentId }) {
+/** Runs in the page, and chooses `locale` as the language sheet would. */
+function storeLocale(locale) {
   if (localStorage.getItem('dwira.settings')) return;
-  const settings = { chosenLocale: locale, chosenLocaleResidentId: residentId };
-  localStorage.setItem('dwira.settings', JSON.stringify(settings));
+  localStorage.setItem('dwira.settings', JSON.stringify({ chosenLocale: locale }));
   localStorage.setItem('preview.layoutDirection', locale === 'ar' ? 'rtl' : 'ltr');
 }
 
@@ -37,7 +36,7 @@ export async function openPreview(browser, options = {}) {
     timezoneId: 'UTC',
   });
   context.setDefaultTimeout(PAGE_TIMEOUT_MS);
-  await context.addInitScript(storeSettings, { locale, residentId: options.residentId });
+  await context.addInitScript(storeLocale, locale);
   // Metro's hot reload would restart the app whenever a source file is saved.
   await context.routeWebSocket(/\/(hot|message)/, () => {});
   const page = await context.newPage();

@@ -21,6 +21,12 @@ import { STACK_SCREEN_OPTIONS, ThemedNavigationContainer } from './ThemedNavigat
 
 const Stack = createNativeStackNavigator();
 
+/** The params that openTab left on the Tabs route would take precedence over its saved state. */
+function removeTabRequest(navigationState) {
+  const [tabsRoute, ...stackRoutes] = navigationState.routes;
+  return { ...navigationState, routes: [{ ...tabsRoute, params: undefined }, ...stackRoutes] };
+}
+
 export function ResidentNavigator() {
   const { session, sessionStore } = useAppStores();
   const [savedRoute] = useState(() => sessionStore.getState().savedRoute);
@@ -35,7 +41,7 @@ export function ResidentNavigator() {
 
   return (
     <ThemedNavigationContainer
-      initialState={savedRoute ?? undefined}
+      initialState={savedRoute ? removeTabRequest(savedRoute) : undefined}
       onStateChange={session.setCurrentRoute}
       onReady={() => setIsReady(true)}
     >

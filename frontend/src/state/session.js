@@ -4,7 +4,7 @@ import { INCIDENT_DRAFT_KEY, QUERY_CACHE_KEY } from '../config/storageKeys';
 export function createSession({ services, sessionStore, settingsStore }) {
   const { auth } = services;
   let pendingSignOut = Promise.resolve();
-  let currentRoute = null;
+  let currentRoute = sessionStore.getState().savedRoute;
   let hasSignedInSinceLaunch = false;
   let hasUnconsumedSignIn = false;
 
@@ -49,6 +49,10 @@ export function createSession({ services, sessionStore, settingsStore }) {
       services.deviceTokens.deleteToken({ residentId: account.residentId, installationId }),
       services.push.unregister(),
     ]);
+    await completeSignOut();
+  }
+
+  async function completeSignOut() {
     await Promise.allSettled([auth.signOut()]);
     // This step is last because it can change the layout direction, which reloads the app.
     await settingsStore.updateState({ residentLocale: null });
@@ -90,6 +94,11 @@ export function createSession({ services, sessionStore, settingsStore }) {
       const { account, isSignedIn } = sessionStore.getState();
       if (isSignedIn && userId !== account?.userId) suspend('expired');
     });
+  }
+
+  // A `residentLocale` without an account means that the app was closed during a sign-out.
+  if (!sessionStore.getState().account && settingsStore.getState().residentLocale) {
+    pendingSignOut = clearResidentData().then(completeSignOut);
   }
 
   return {

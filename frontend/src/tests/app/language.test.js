@@ -1,8 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { SETTINGS_KEY } from '../../config/storageKeys';
 import { darkColors } from '../../theme/tokens';
 import { createResidentAccount, readDocument } from '../support/emulators';
+import { tapPush } from '../support/notificationActions';
 import { createTestDevice } from '../support/testDevice';
-import { launchSignedIn, openTab, pressControl, submitSignIn } from '../support/userActions';
+import {
+  findTab,
+  launchSignedIn,
+  openTab,
+  pressControl,
+  signOut,
+  submitSignIn,
+} from '../support/userActions';
 
 async function chooseLanguage(languageName) {
   await pressControl(/Language|Langue/);
@@ -54,6 +63,38 @@ test('a language chosen offline is saved when the connection returns', async () 
   await device.goOnline();
 
   await expectStoredLocale(account, 'es');
+});
+
+test("one resident's choice does not replace the language of the next", async () => {
+  const firstAccount = await createResidentAccount({ resident: { locale: 'fr' } });
+  const nextAccount = await createResidentAccount({ resident: { locale: 'ru' } });
+  const device = createTestDevice();
+  await device.launch();
+  await chooseLanguage('English');
+  await submitSignIn(firstAccount);
+  await waitFor(() =>
+    expect(device.storage.items.get(SETTINGS_KEY)).toContain(firstAccount.resident.id),
+  );
+  await signOut();
+
+  await submitSignIn(nextAccount);
+
+  expect(await screen.findByText('Начислений пока нет')).toBeOnTheScreen();
+  await expectStoredLocale(nextAccount, 'ru');
+});
+
+test('the direction reload returns to Settings after a notification opened another tab', async () => {
+  const account = await createResidentAccount();
+  const device = await launchSignedIn(account);
+  const target = { targetType: 'expense_month', targetId: '2026-03' };
+  await tapPush(device, { ...target, residentId: account.resident.id });
+  await screen.findByText('March 2026');
+  await openTab('Settings');
+
+  await chooseLanguage('العربية');
+
+  await waitFor(() => expect(screen.getByText('المظهر')).toHaveStyle({ writingDirection: 'rtl' }));
+  expect(await findTab('الإعدادات')).toBeSelected();
 });
 
 test('a direction that fails to apply causes one reload, not a loop', async () => {

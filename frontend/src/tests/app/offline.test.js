@@ -140,19 +140,22 @@ test('a failed first ledger read shows its cause, and Retry loads the balance', 
 
 test('with no cache, the Dashboard needs three sequential Firestore round trips', async () => {
   const device = createTestDevice();
-  let completedDepth = 0;
-  let dashboardDepth = 0;
-  device.http.intercept(/:8080\/.*(residents|units|buildings|charges|payments)/, async (send) => {
-    const depth = completedDepth + 1;
-    dashboardDepth = Math.max(dashboardDepth, depth);
-    const response = await send();
-    completedDepth = Math.max(completedDepth, depth);
-    return response;
-  });
+  const heldRequests = new Map();
+  const roundTrips = [['residents'], ['charges', 'payments', 'units'], ['buildings']];
+  for (const collectionName of roundTrips.flat()) {
+    device.http.intercept(
+      new RegExp(`:8080/.*${collectionName}`),
+      (send) => new Promise((resolve) => heldRequests.set(collectionName, () => resolve(send()))),
+    );
+  }
   await device.launch();
-
   await submitSignIn(await createAccountInArrears());
 
-  await findBalanceCard();
-  expect(dashboardDepth).toBe(3);
+  for (const collectionNames of roundTrips) {
+    await waitFor(() => expect([...heldRequests.keys()].sort()).toEqual(collectionNames));
+    heldRequests.forEach((releaseRequest) => releaseRequest());
+    heldRequests.clear();
+  }
+
+  await expectArrearsBalance();
 });

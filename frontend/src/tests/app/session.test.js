@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { QUERY_CACHE_KEY } from '../../config/storageKeys';
+import { createDeferred } from '../support/createDeferred';
 import {
   buildUnit,
   createResidentAccount,
@@ -43,8 +44,7 @@ async function expireSession() {
 
 /** Holds the check of the stored user until the resident has opened a charge. */
 async function expireSessionOnChargeDetail() {
-  let releaseCheck;
-  const checkReleased = new Promise((resolve) => (releaseCheck = resolve));
+  const { promise: checkReleased, resolve: releaseCheck } = createDeferred();
   const removeRule = device.http.intercept(/accounts:lookup/, (send) => checkReleased.then(send));
   await updateAuthUser(account.resident.authUserId, { disabled: true });
   await device.launch();
@@ -89,6 +89,37 @@ test('a 503 from Firebase Auth at launch keeps the resident signed in', async ()
 
   expect((await findBalanceCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
   expect(getStoredText()).toContain('refreshToken');
+});
+
+/** Makes the stored ID token expired, so that the next launch has to refresh it. */
+async function expireIdToken() {
+  await device.stop();
+  const userKey = [...device.storage.items.keys()].find((key) => key.includes('authUser'));
+  const user = JSON.parse(device.storage.items.get(userKey));
+  user.stsTokenManager.expirationTime = 1;
+  device.storage.items.set(userKey, JSON.stringify(user));
+}
+
+test.each([
+  ['stalls', (http) => http.stallRequests(/securetoken/)],
+  ['returns 503', (http) => http.replyWith(/securetoken/, 503, OUTAGE_BODY)],
+])('a token refresh that %s keeps the resident signed in', async (description, injectFault) => {
+  await expireIdToken();
+  injectFault(device.http);
+
+  await device.launch();
+
+  expect(await screen.findByText(/Offline – showing data from/)).toBeOnTheScreen();
+  expect(getStoredText()).toContain('refreshToken');
+});
+
+test('a sign-out that the closing of the app interrupted completes at the next launch', async () => {
+  device.http.stallRequests(/deviceTokens/);
+  await signOut();
+
+  await device.launch();
+
+  await waitFor(() => expect(getStoredText()).not.toContain('refreshToken'));
 });
 
 test('signing out offline leaves nothing of the resident in storage', async () => {
