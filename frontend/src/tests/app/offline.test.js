@@ -141,8 +141,13 @@ test('a failed first ledger read shows its cause, and Retry loads the balance', 
 test('with no cache, the Dashboard needs three sequential Firestore round trips', async () => {
   const device = createTestDevice();
   const heldRequests = new Map();
-  const roundTrips = [['residents'], ['charges', 'payments', 'units'], ['buildings']];
-  for (const collectionName of roundTrips.flat()) {
+  // The longest case: these payments do not match the charges, so the ledger is read twice.
+  const roundTrips = [
+    ['residents'],
+    ['charges', 'payments', 'units'],
+    ['buildings', 'charges', 'payments'],
+  ];
+  for (const collectionName of new Set(roundTrips.flat())) {
     device.http.intercept(
       new RegExp(`:8080/.*${collectionName}`),
       (send) => new Promise((resolve) => heldRequests.set(collectionName, () => resolve(send()))),
