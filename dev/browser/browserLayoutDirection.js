@@ -2,7 +2,7 @@ const STORAGE_KEY = 'preview.layoutDirection';
 
 /** React Native mirrors the `textAlign: 'left'` of a Text, and a browser does not. */
 const MIRRORED_TEXT_STYLE =
-  '<style>[dir=rtl] div[style*="text-align: left"] { text-align: right !important }</style>';
+  '<style>[dir=rtl] :is(div, h1, span)[style*="text-align: left"] { text-align: right !important }</style>';
 
 /** Like I18nManager, keeps one direction for the lifetime of the page and persists the next one. */
 export function createBrowserLayoutDirection() {

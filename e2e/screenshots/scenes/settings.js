@@ -6,9 +6,9 @@ export const scenes = [
       await app.openTab('Settings');
       await app.capture('settings');
 
-      await app.pressText(app.t('common.language'));
+      await app.page.getByRole('button', { name: app.t('common.language') }).click();
       await app.capture('settings-language');
-      await app.page.keyboard.press('Escape');
+      await app.findControl('common.close').click({ position: { x: 10, y: 10 } });
 
       await app.scrollDown();
       await app.capture('settings-scrolled');

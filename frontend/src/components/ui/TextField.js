@@ -26,6 +26,8 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
+  const borderColor = errorMessage ? colors.tones.danger.text : validBorderColor;
 
   function handleBlur() {
     setIsFocused(false);
@@ -44,7 +46,13 @@ export function TextField({
           </AppText>
         )}
       </SplitRow>
-      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          { borderColor },
+          isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+        ]}
+      >
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
@@ -96,11 +104,8 @@ const createStyles = ({ colors, typography, isRightToLeft }) =>
       paddingHorizontal: space.lg - space.xxs,
       borderRadius: radius.card,
       borderWidth: 1,
-      borderColor: colors.inputBorder,
       backgroundColor: colors.card,
     },
-    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-    invalid: { borderColor: colors.tones.danger.text },
     input: {
       flex: 1,
       minWidth: 0,

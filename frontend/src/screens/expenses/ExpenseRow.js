@@ -9,11 +9,11 @@ import { getCategoryIcon } from './categoryIcons';
 export function ExpenseRow({ expense, categoryLabel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatShortDate } = useFormats();
+  const { formatDate, formatMoney } = useFormats();
   const isRefund = expense.amountCents < 0;
   const hasAttachment = expense.attachmentUrl !== null;
   const title = expense.description || categoryLabel;
-  const subtitleParts = [formatShortDate(expense.date), categoryLabel];
+  const subtitleParts = [formatDate(expense.date, 'dayMonthShort'), categoryLabel];
   if (isRefund) subtitleParts.push(t('expenses.refund'));
   const labelParts = [title, ...subtitleParts, formatMoney(expense.amountCents)];
   if (hasAttachment) labelParts.push(t('expenses.attachment.present'));
