@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH = 92;
 
 /**
  * A row of a RowGroup or GroupedList. `amount` and `trailing` stack at the end, and move under

@@ -14,5 +14,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
+    rowGap: space.xxs,
   },
 });

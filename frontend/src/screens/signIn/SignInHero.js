@@ -53,6 +53,7 @@ const createStyles = ({ colors }) =>
     languageButton: {
       minHeight: size.touchTarget,
       alignSelf: 'flex-end',
+      marginBottom: space.xs,
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.sm,
