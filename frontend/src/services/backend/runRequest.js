@@ -1,6 +1,7 @@
+import { raceWithTimeout } from '../../utils/raceWithTimeout';
 import { convertToRequestError, RequestError } from '../../utils/requestErrors';
 
-export const READ_TIMEOUT_MS = 10_000;
+const READ_TIMEOUT_MS = 10_000;
 export const TRANSFER_TIMEOUT_MS = 60_000;
 
 /**
@@ -8,15 +9,11 @@ export const TRANSFER_TIMEOUT_MS = 60_000;
  * so a request that exceeds `timeoutMs` may still take effect.
  */
 export async function runRequest(sendRequest, timeoutMs = READ_TIMEOUT_MS) {
-  let timerId;
-  const timeout = new Promise((resolve, reject) => {
-    timerId = setTimeout(() => reject(new RequestError('offline')), timeoutMs);
-  });
   try {
-    return await Promise.race([sendRequest(), timeout]);
+    return await raceWithTimeout(sendRequest(), timeoutMs, () => {
+      throw new RequestError('offline');
+    });
   } catch (error) {
     throw convertToRequestError(error);
-  } finally {
-    clearTimeout(timerId);
   }
 }

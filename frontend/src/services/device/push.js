@@ -1,10 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { raceWithTimeout } from '../../utils/raceWithTimeout';
 import { loadOpenedPushIds } from './openedPushIds';
 
 /** The server sends this id as `channel_id`. */
 const ANDROID_CHANNEL_ID = 'default';
-const TOKEN_TIMEOUT_MILLISECONDS = 10_000;
+const TOKEN_TIMEOUT_MS = 10_000;
 
 function getForegroundBehavior(isShown) {
   return {
@@ -14,15 +15,6 @@ function getForegroundBehavior(isShown) {
     shouldPlaySound: isShown,
     shouldSetBadge: false,
   };
-}
-
-/** Resolves to the result of `promise`, or to null after TOKEN_TIMEOUT_MILLISECONDS. */
-function limitDuration(promise) {
-  let timer;
-  const timeout = new Promise((resolve) => {
-    timer = setTimeout(() => resolve(null), TOKEN_TIMEOUT_MILLISECONDS);
-  });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
 function createRegistration(devicePushToken) {
@@ -78,7 +70,8 @@ export function createPushService() {
       }
       if ((await getPermissionStatus()) !== 'granted') return null;
       // On iOS this call stays pending while offline. A late token reaches onTokenChange.
-      return await limitDuration(Notifications.getDevicePushTokenAsync().then(createRegistration));
+      const registration = Notifications.getDevicePushTokenAsync().then(createRegistration);
+      return await raceWithTimeout(registration, TOKEN_TIMEOUT_MS, () => null);
     } catch {
       // No Google Play services, no google-services.json or no push entitlement.
       return null;
@@ -88,12 +81,11 @@ export function createPushService() {
   /** Never rejects: sign-out must complete offline, where Android cannot delete its token. */
   async function unregister() {
     Notifications.clearLastNotificationResponse();
-    await limitDuration(
-      Promise.allSettled([
-        Notifications.dismissAllNotificationsAsync(),
-        Notifications.unregisterForNotificationsAsync(),
-      ]),
-    );
+    const cleanup = Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+    await raceWithTimeout(cleanup, TOKEN_TIMEOUT_MS, () => null);
   }
 
   Notifications.setNotificationHandler({
