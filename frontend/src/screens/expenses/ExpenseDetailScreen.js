@@ -5,19 +5,18 @@ import { AskManagerButton } from '../../components/AskManagerButton';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
+import { SummaryIcon } from '../../components/SummaryIcon';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { DetailRow } from '../../components/ui/DetailRow';
-import { Icon } from '../../components/ui/Icon';
 import { LargeAmount } from '../../components/ui/LargeAmount';
 import { Notice } from '../../components/ui/Notice';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useProfile } from '../../context/ProfileContext';
-import { useStyles } from '../../context/ThemeProvider';
 import { useExpense } from '../../hooks/useExpenses';
 import { useFormats } from '../../hooks/useFormats';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { getCategoryIcon } from './categoryIcons';
 import { ExpenseAttachment } from './ExpenseAttachment';
 
@@ -39,7 +38,6 @@ export function ExpenseDetailScreen({ route }) {
 
 function ExpenseDetail({ expense, categoryLabel }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { formatDate, formatMoney, formatMonth } = useFormats();
   const title = expense.description || categoryLabel;
   const date = formatDate(expense.date);
@@ -48,9 +46,7 @@ function ExpenseDetail({ expense, categoryLabel }) {
   return (
     <ScrollContent footer={<AskManagerButton itemType="expense" itemLabel={itemLabel} />}>
       <Card variant="summary" accessible style={styles.summary}>
-        <View style={styles.iconCircle}>
-          <Icon name={getCategoryIcon(expense.categoryKey)} size={26} color="onGold" />
-        </View>
+        <SummaryIcon name={getCategoryIcon(expense.categoryKey)} />
         <LargeAmount amountCents={expense.amountCents} isOnNavy isCentered />
         <AppText color="onNavyMuted" isCentered>
           {title}
@@ -79,16 +75,6 @@ function ExpenseDetail({ expense, categoryLabel }) {
   );
 }
 
-const createStyles = ({ colors }) =>
-  StyleSheet.create({
-    summary: { gap: space.sm },
-    iconCircle: {
-      width: 52,
-      height: 52,
-      alignSelf: 'center',
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.pill,
-      backgroundColor: colors.gold,
-    },
-  });
+const styles = StyleSheet.create({
+  summary: { gap: space.sm },
+});
