@@ -1,7 +1,7 @@
 import { addDaysToDate, addMonthsToMonth, getMonthOfDate } from '@dwira/domain';
 
 export const SEED_MONTH_COUNT = 36;
-export const DAYS_UNTIL_NEXT_DUE_DATE = 4;
+const DAYS_UNTIL_NEXT_DUE_DATE = 4;
 
 /** Returns day `dayOfMonth` of `month`, or the last day of a shorter month. */
 export function getDateInMonth(month, dayOfMonth) {

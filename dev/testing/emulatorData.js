@@ -1,7 +1,7 @@
 import { connectAdmin } from '../admin.js';
 import { buildBuilding, buildResident, buildUnit } from './documentBuilders.js';
 
-export const TEST_PASSWORD = 'correct-password';
+const TEST_PASSWORD = 'correct-password';
 
 /** Writes `documentsByCollection`, a map of collection name to documents that have an `id`. */
 export async function writeDocuments(documentsByCollection) {

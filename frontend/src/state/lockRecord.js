@@ -18,7 +18,7 @@ const INITIAL_RECORD = {
 const FALLBACK_RECORD = { ...INITIAL_RECORD, isEnabled: true, hasAnsweredOptIn: true };
 
 /** The key includes `userId` because the iOS keychain outlasts a sign-out and a reinstall. */
-export function getLockRecordKey(userId) {
+function getLockRecordKey(userId) {
   return `dwira.lock.${userId}`;
 }
 

@@ -41,7 +41,7 @@ export function tapPush(device, payload) {
   return act(async () => device.push.emitOpen(payload));
 }
 
-export async function readIsRead(item) {
+async function readIsRead(item) {
   return Boolean((await readDocument(`notifications/${item.id}`)).readAt);
 }
 

@@ -4,7 +4,7 @@ import { buildCharge, createResidentAccount, getDateFromToday, writeDocuments } 
 import { createTestDevice } from './testDevice';
 
 /** Does not await the press handler, which can be waiting for the answer to a dialog. */
-export function pressElement(element) {
+function pressElement(element) {
   return act(async () => {
     fireEvent.press(element);
   });
