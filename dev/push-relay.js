@@ -2,7 +2,7 @@
  * Polls the gateway fake at `gatewayUrl`, and calls `onPush({title, message, payload})` once for
  * each push to `token` that arrives after this call. Returns a function that stops the polling.
  */
-export function startPushRelay({ gatewayUrl, token, onPush, intervalMilliseconds = 1000 }) {
+export function startPushRelay({ gatewayUrl, token, onPush, intervalMs = 1000 }) {
   const startTime = Date.now();
   const relayedIds = new Set();
   let isStopped = false;
@@ -21,7 +21,7 @@ export function startPushRelay({ gatewayUrl, token, onPush, intervalMilliseconds
   async function pollGateway() {
     const pushes = await fetchPushes();
     if (isStopped) return;
-    timer = setTimeout(pollGateway, intervalMilliseconds);
+    timer = setTimeout(pollGateway, intervalMs);
     for (const { id, receivedAt, title, message, payload } of pushes) {
       if (receivedAt < startTime || relayedIds.has(id)) continue;
       relayedIds.add(id);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses.js';
 
@@ -77,7 +77,7 @@ export function spawnEmulators(listenHost) {
 
   async function close() {
     // The CLI stops Java only once it has registered that emulator, so startup must end first.
-    await Promise.race([ready, exited, sleep(STARTUP_TIMEOUT_MS)]);
+    await Promise.race([ready, exited, delay(STARTUP_TIMEOUT_MS)]);
     child.kill('SIGINT');
     await exited;
     rmSync(configPath, { force: true });

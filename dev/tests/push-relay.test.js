@@ -28,9 +28,7 @@ function postPush(token, title) {
 function collectPushes(token) {
   const pushes = [];
   const onPush = (push) => pushes.push(push);
-  onTestFinished(
-    startPushRelay({ gatewayUrl: gateway.url, token, onPush, intervalMilliseconds: 10 }),
-  );
+  onTestFinished(startPushRelay({ gatewayUrl: gateway.url, token, onPush, intervalMs: 10 }));
   return pushes;
 }
 

@@ -6,7 +6,7 @@ import { createInvalidInvitationError, requireOpenInvitation } from './invitatio
 export const ACCEPTANCE_TIMEOUT_SECONDS = 30;
 
 /** Longer than the function's timeout, so that a lease expires only after its holder has ended. */
-const LEASE_MILLISECONDS = 2 * ACCEPTANCE_TIMEOUT_SECONDS * 1000;
+const LEASE_MS = 2 * ACCEPTANCE_TIMEOUT_SECONDS * 1000;
 
 function queryInvitations(residentId) {
   return getAdminFirestore().collection('invitations').where('residentId', '==', residentId);
@@ -33,7 +33,7 @@ export async function acquireLease(token, residentId) {
         'another call holds the lease on an invitation of this resident',
       );
     }
-    const leaseExpiresAt = Timestamp.fromMillis(Date.now() + LEASE_MILLISECONDS);
+    const leaseExpiresAt = Timestamp.fromMillis(Date.now() + LEASE_MS);
     transaction.update(snapshot.ref, { leaseExpiresAt });
   });
 }

@@ -1,7 +1,7 @@
 import { isLoopbackUrl } from '../../config/loopback.js';
 import { requireSetting } from '../../config/requiredSettings.js';
 
-const SMTP_TIMEOUT_MILLISECONDS = 15_000;
+const SMTP_TIMEOUT_MS = 15_000;
 
 /**
  * Sends a plain-text mail through the server at SMTP_URL, over TLS unless it is on loopback.
@@ -16,9 +16,9 @@ export async function sendMail({ recipientAddress, subject, text }) {
   const transport = createTransport({
     url: smtpUrl,
     requireTLS: !isLoopbackUrl(smtpUrl),
-    connectionTimeout: SMTP_TIMEOUT_MILLISECONDS,
-    greetingTimeout: SMTP_TIMEOUT_MILLISECONDS,
-    socketTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
   });
   try {
     await transport.sendMail({ from, to: { address: recipientAddress }, subject, text });

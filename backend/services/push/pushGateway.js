@@ -6,7 +6,7 @@ import { requireSetting } from '../../config/requiredSettings.js';
 export const pushGatewayToken = defineSecret('PUSH_GATEWAY_TOKEN');
 
 const MAX_NOTIFICATIONS_PER_REQUEST = 100;
-const REQUEST_TIMEOUT_MILLISECONDS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 const GORUSH_PLATFORM_CODES = { ios: 1, android: 2 };
 const ANDROID_CHANNEL_ID = 'default';
 
@@ -52,7 +52,7 @@ async function postNotifications(notifications) {
     },
     body: JSON.stringify({ notifications }),
     redirect: 'error',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MILLISECONDS),
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   if (!response.ok) throw new Error(`push gateway responded with status ${response.status}`);
   const { logs } = await response.json();
