@@ -20,6 +20,8 @@ async function expectArrearsBalance() {
   expect((await findBalanceCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('a returning resident', () => {
   let account;
   let device;
@@ -97,6 +99,9 @@ describe('a returning resident', () => {
   });
 
   test('gets the balance from the network when the cache is corrupt', async () => {
+    // The persister logs the parse error and a warning before it discards the cache.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     await device.stop();
     device.storage.items.set(QUERY_CACHE_KEY, '{"clientState":');
 

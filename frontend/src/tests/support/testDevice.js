@@ -41,7 +41,7 @@ export function createTestDevice(fakeOverrides) {
   let restoreRequests = () => {};
 
   /** Starts the app, after stopping it if it runs. */
-  async function launch() {
+  async function restartApp() {
     await stopRunningApp();
     onlineManager.setOnline(true);
     focusManager.setFocused(true);
@@ -58,16 +58,24 @@ export function createTestDevice(fakeOverrides) {
       isRunning = false;
     };
     runningApp = { view: render(<App services={services} />), firebaseApp, stopRequests };
-    await act(async () => {});
   }
 
-  // A reload starts outside the effect that requests it.
-  fakes.layoutDirection.onReload = () => setTimeout(launch);
+  /**
+   * Restarts the app outside the effect that requests it, and after the test's current act(). A
+   * render during an act() ends its queue early, and React then warns about every later update.
+   */
+  function scheduleReload() {
+    setTimeout(() => (globalThis.IS_REACT_ACT_ENVIRONMENT ? scheduleReload() : restartApp()));
+  }
+  fakes.layoutDirection.onReload = scheduleReload;
 
   return {
     ...fakes,
     http,
-    launch,
+    async launch() {
+      await restartApp();
+      await act(async () => {});
+    },
     stop: stopRunningApp,
     async goOffline() {
       restoreRequests = http.failRequests();
