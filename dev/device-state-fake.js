@@ -1,4 +1,4 @@
-import { createListenerSet } from './listener-set.js';
+import { createListenerSet } from './listenerSet.js';
 
 /** Follows real time plus an offset. */
 export function createClockFake() {

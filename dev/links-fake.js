@@ -1,4 +1,4 @@
-import { createListenerSet } from './listener-set.js';
+import { createListenerSet } from './listenerSet.js';
 
 /** Like the real service, `getInitialUrl` returns a URL once and null afterwards. */
 export function createLinksFake() {

@@ -1,4 +1,4 @@
-import { createListenerSet } from './listener-set.js';
+import { createListenerSet } from './listenerSet.js';
 
 /** Gives `payload` the fields of the real service, with null for an empty or absent one. */
 function normalizePayload({ targetType, targetId, notificationId, residentId }) {

@@ -2,10 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { LOOPBACK_HOST, PORTS } from '../addresses.js';
-import { startAttachmentServer } from '../attachment-server.js';
+import { startAttachmentServer } from '../attachmentServer.js';
 import { startPushGatewayFake } from '../push-gateway-fake.js';
 import { seedDatabase } from '../seed/seedDatabase.js';
-import { startSmtpServer } from '../smtp-server.js';
+import { startSmtpServer } from '../smtpServer.js';
 import { PUSH_GATEWAY_TOKEN, resolveHosts, writeBackendSettings } from './backendSettings.js';
 import {
   getEmulatorPorts,

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { LOOPBACK_HOST } from '../addresses.js';
-import { startAttachmentServer } from '../attachment-server.js';
+import { startAttachmentServer } from '../attachmentServer.js';
 
 const server = await startAttachmentServer({ host: LOOPBACK_HOST, port: 0 });
 

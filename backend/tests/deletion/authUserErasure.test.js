@@ -3,11 +3,8 @@ import * as logger from 'firebase-functions/logger';
 import { afterEach, expect, test, vi } from 'vitest';
 import { connectAdmin } from '../../../dev/admin.js';
 import { eraseResidentData } from '../../functions/eraseResidentData.js';
-import {
-  connectIsolatedProject,
-  createResident,
-  deleteAllDocuments,
-} from '../notifications/support.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
+import { createResident } from '../notifications/notificationData.js';
 
 vi.mock('firebase-functions/logger');
 

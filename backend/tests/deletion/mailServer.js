@@ -1,6 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
 import { LOOPBACK_HOST } from '../../../dev/addresses.js';
-import { startSmtpServer } from '../../../dev/smtp-server.js';
+import { startSmtpServer } from '../../../dev/smtpServer.js';
 
 export const OPERATOR_EMAIL = 'operator@example.com';
 

@@ -2,14 +2,13 @@ import * as logger from 'firebase-functions/logger';
 import { afterEach, expect, test, vi } from 'vitest';
 import { eraseResidentData } from '../../functions/eraseResidentData.js';
 import { sendDeletionRequestMail } from '../../functions/sendDeletionRequestMail.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
 import {
-  connectIsolatedProject,
   createDeviceToken,
   createResident,
-  deleteAllDocuments,
   readTokens,
   writeAndBuildEvent,
-} from '../notifications/support.js';
+} from '../notifications/notificationData.js';
 import { startMailServer } from './mailServer.js';
 
 vi.mock('firebase-functions/logger');

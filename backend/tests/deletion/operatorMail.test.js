@@ -1,10 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 import { eraseResidentData } from '../../functions/eraseResidentData.js';
-import {
-  connectIsolatedProject,
-  createResident,
-  deleteAllDocuments,
-} from '../notifications/support.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
+import { createResident } from '../notifications/notificationData.js';
 import { OPERATOR_EMAIL, startMailServer } from './mailServer.js';
 
 const firestore = connectIsolatedProject();

@@ -1,14 +1,13 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { buildPayment } from '../../../dev/testing/documentBuilders.js';
 import { createPaymentNotifications } from '../../functions/createPaymentNotifications.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
 import {
-  connectIsolatedProject,
   createResident,
-  deleteAllDocuments,
   EXCLUDED_RESIDENTS,
   readInbox,
   writeAndBuildEvent,
-} from './support.js';
+} from './notificationData.js';
 
 vi.mock('firebase-functions/logger');
 

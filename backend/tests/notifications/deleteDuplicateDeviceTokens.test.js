@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { buildResident } from '../../../dev/testing/documentBuilders.js';
 import { deleteDuplicateDeviceTokens } from '../../functions/deleteDuplicateDeviceTokens.js';
-import {
-  connectIsolatedProject,
-  createDeviceToken,
-  deleteAllDocuments,
-  readTokens,
-  writeAndBuildEvent,
-} from './support.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
+import { createDeviceToken, readTokens, writeAndBuildEvent } from './notificationData.js';
 
 connectIsolatedProject();
 afterAll(deleteAllDocuments);

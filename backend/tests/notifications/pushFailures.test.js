@@ -1,8 +1,8 @@
 import * as logger from 'firebase-functions/logger';
 import { expect, test, vi } from 'vitest';
 import { getPushEndpoint } from '../../services/push/pushGateway.js';
-import { createPushScenario, registerGatewayHooks } from './pushSupport.js';
-import { createDeviceToken, readInbox, readTokens } from './support.js';
+import { createPushScenario, registerGatewayHooks } from './pushScenario.js';
+import { createDeviceToken, readInbox, readTokens } from './notificationData.js';
 
 vi.mock('firebase-functions/logger');
 

@@ -2,14 +2,13 @@ import { afterAll, expect, test } from 'vitest';
 import { buildIncident } from '../../../dev/testing/documentBuilders.js';
 import { writeDocuments } from '../../../dev/testing/emulatorData.js';
 import { recordIncidentUpdate } from '../../functions/recordIncidentUpdate.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
 import {
-  connectIsolatedProject,
   createResident,
-  deleteAllDocuments,
   EXCLUDED_RESIDENTS,
   readInbox,
   writeAndBuildEvent,
-} from './support.js';
+} from './notificationData.js';
 
 const firestore = connectIsolatedProject();
 afterAll(deleteAllDocuments);

@@ -5,13 +5,8 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { buildCharge, buildResident } from '../../../dev/testing/documentBuilders.js';
 import { writeDocuments } from '../../../dev/testing/emulatorData.js';
 import { sendDueReminders } from '../../functions/sendDueReminders.js';
-import {
-  connectIsolatedProject,
-  createResident,
-  deleteAllDocuments,
-  EXCLUDED_RESIDENTS,
-  readInbox,
-} from './support.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
+import { createResident, EXCLUDED_RESIDENTS, readInbox } from './notificationData.js';
 
 vi.mock('firebase-functions/logger');
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createPushScenario, registerGatewayHooks } from './pushSupport.js';
-import { createDeviceToken, EXCLUDED_RESIDENTS, readInbox } from './support.js';
+import { createPushScenario, registerGatewayHooks } from './pushScenario.js';
+import { createDeviceToken, EXCLUDED_RESIDENTS, readInbox } from './notificationData.js';
 
 registerGatewayHooks();
 

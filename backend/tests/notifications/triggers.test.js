@@ -7,7 +7,7 @@ import {
   buildPayment,
 } from '../../../dev/testing/documentBuilders.js';
 import { writeDocuments } from '../../../dev/testing/emulatorData.js';
-import { createDeviceToken, createResident, readInbox, readTokens } from './support.js';
+import { createDeviceToken, createResident, readInbox, readTokens } from './notificationData.js';
 
 const POLL_OPTIONS = { timeout: 25_000, interval: 200 };
 const { firestore } = connectAdmin();

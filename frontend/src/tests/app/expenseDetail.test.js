@@ -4,7 +4,7 @@ import { deleteDocument } from '../support/emulators';
 import { launchOnExpenses } from '../support/expenseActions';
 import { pressControl } from '../support/userActions';
 
-const { startAttachmentServer } = globalThis.loadDevModule('attachment-server.js');
+const { startAttachmentServer } = globalThis.loadDevModule('attachmentServer.js');
 const BROKEN_TITLE = 'This attachment can’t be opened';
 
 let attachmentServer;

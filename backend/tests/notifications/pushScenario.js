@@ -4,12 +4,8 @@ import { startPushGatewayFake } from '../../../dev/push-gateway-fake.js';
 import { buildNotification } from '../../../dev/testing/documentBuilders.js';
 import { writeDocuments } from '../../../dev/testing/emulatorData.js';
 import { sendPushNotification } from '../../functions/sendPushNotification.js';
-import {
-  connectIsolatedProject,
-  createDeviceToken,
-  createResident,
-  deleteAllDocuments,
-} from './support.js';
+import { connectIsolatedProject, deleteAllDocuments } from '../isolatedProject.js';
+import { createDeviceToken, createResident } from './notificationData.js';
 
 const BEARER_TOKEN = 'test-bearer-token';
 
