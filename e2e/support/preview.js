@@ -4,7 +4,7 @@ import { PREVIEW_URL } from './previewServer.js';
 const PAGE_TIMEOUT_MS = 40_000;
 const BACKEND_URL = /:(9099|8080|5001)\//;
 
-function translate(locale, key) {
+function readTranslation(locale, key) {
   const [namespace, ...path] = key.split('.');
   const url = new URL(
     `../../frontend/src/i18n/locales/${locale}/${namespace}.json`,
@@ -44,7 +44,7 @@ export async function openPreview(browser, options = {}) {
   page.on('pageerror', (error) => pageErrors.push(error.message));
   await page.goto(`${PREVIEW_URL}/${options.search ?? ''}`);
 
-  const t = (key) => translate(locale, key);
+  const t = (key) => readTranslation(locale, key);
   const findControl = (key, role = 'button') =>
     page.getByRole(role, { name: t(key), exact: true }).last();
   const findText = (text) => page.getByText(text).filter({ visible: true }).first();

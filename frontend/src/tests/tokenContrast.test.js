@@ -14,16 +14,16 @@ function getContrastRatio(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function combine(foregrounds, backgrounds) {
+function listColorPairs(foregrounds, backgrounds) {
   return foregrounds.flatMap((foreground) => backgrounds.map((name) => [foreground, name]));
 }
 
 const TEXT_PAIRS = [
-  ...combine(
+  ...listColorPairs(
     ['heading', 'body', 'secondary', 'muted', 'primary'],
     ['page', 'card', 'inset', 'selected'],
   ),
-  ...combine(['onNavy', 'onNavyMuted'], ['header', 'summary']),
+  ...listColorPairs(['onNavy', 'onNavyMuted'], ['header', 'summary']),
   ['onPrimary', 'primary'],
   ['onGold', 'gold'],
   ['onNavy', 'countBadge'],

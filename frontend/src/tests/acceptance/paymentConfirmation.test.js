@@ -5,7 +5,7 @@ import { tapPush, waitUntilTokenSaved } from '../support/notificationActions';
 import { createAccountWithCharges, launchSignedIn, pressControl } from '../support/userActions';
 
 /** Resolves to the first push that the gateway fake received for `token`. */
-function waitForPush(token) {
+function waitUntilPushed(token) {
   const url = `http://${LOOPBACK_HOST}:${PORTS.pushGateway}/pushes?token=${token}`;
   return waitFor(async () => {
     const pushes = await (await globalThis.nodeFetchApi.fetch(url)).json();
@@ -22,7 +22,7 @@ test('acceptance check 5: the push of a payment opens it, and its charge shows a
   await waitUntilTokenSaved(account, device.push.getToken());
 
   const payment = await manager.recordPayment({ unitId: account.unit.id, amountCents: 120_000 });
-  const push = await waitForPush(device.push.getToken());
+  const push = await waitUntilPushed(device.push.getToken());
   await tapPush(device, push.payload);
 
   expect(push.title).toBe('Payment recorded');

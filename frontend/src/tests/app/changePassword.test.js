@@ -12,7 +12,7 @@ import {
 const NEW_PASSWORD = 'another-password';
 const SUCCESS_MESSAGE = 'Your password has been changed';
 
-async function launchToForm() {
+async function launchOnForm() {
   const account = await createResidentAccount();
   const device = await launchSignedIn(account);
   await openTab('Settings');
@@ -28,7 +28,7 @@ async function submitPasswords(currentPassword, repeatedPassword = NEW_PASSWORD)
 }
 
 test('the new password signs in', async () => {
-  const { account } = await launchToForm();
+  const { account } = await launchOnForm();
 
   await submitPasswords(account.password);
 
@@ -39,7 +39,7 @@ test('the new password signs in', async () => {
 });
 
 test('this device stays signed in after a restart', async () => {
-  const { account, device } = await launchToForm();
+  const { account, device } = await launchOnForm();
   await submitPasswords(account.password);
   await screen.findByText(SUCCESS_MESSAGE);
 
@@ -52,7 +52,7 @@ test('this device stays signed in after a restart', async () => {
 });
 
 test('a wrong current password is refused beside its field', async () => {
-  const { device } = await launchToForm();
+  const { device } = await launchOnForm();
 
   await submitPasswords('wrong-password');
 
@@ -61,7 +61,7 @@ test('a wrong current password is refused beside its field', async () => {
 });
 
 test('two different passwords are refused', async () => {
-  const { account } = await launchToForm();
+  const { account } = await launchOnForm();
 
   await submitPasswords(account.password, 'mistyped-password');
 
@@ -69,7 +69,7 @@ test('two different passwords are refused', async () => {
 });
 
 test('a lost response is reported as the success that it was', async () => {
-  const { account, device } = await launchToForm();
+  const { account, device } = await launchOnForm();
   device.http.loseResponses(/accounts:update/);
 
   await submitPasswords(account.password);
@@ -78,7 +78,7 @@ test('a lost response is reported as the success that it was', async () => {
 });
 
 test('an update that never arrived needs a connection and keeps the form', async () => {
-  const { account, device } = await launchToForm();
+  const { account, device } = await launchOnForm();
   device.http.failRequests(/accounts:update/);
 
   await submitPasswords(account.password);

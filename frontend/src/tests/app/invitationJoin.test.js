@@ -10,7 +10,7 @@ import {
 import { findBalanceCard, pressControl, signOut, submitSignIn } from '../support/userActions';
 import { createTestDevice } from '../support/testDevice';
 
-async function launchToJoinForm() {
+async function launchOnJoinForm() {
   const account = await createInvitedAccount();
   const device = await launchWithLink(account.link);
   await screen.findByLabelText('New password');
@@ -18,7 +18,7 @@ async function launchToJoinForm() {
 }
 
 test('the join screen shows the building, the unit and the email', async () => {
-  const { email } = await launchToJoinForm();
+  const { email } = await launchOnJoinForm();
 
   expect(screen.getByText('Résidence Atlas')).toBeOnTheScreen();
   expect(screen.getByText('C7')).toBeOnTheScreen();
@@ -30,7 +30,7 @@ test.each([
   ['Use at most 128 characters', 'a'.repeat(129), 'a'.repeat(129)],
   ['The two passwords are different', 'first-password', 'other-password'],
 ])('the form refuses with "%s"', async (message, password, repeatedPassword) => {
-  const { device } = await launchToJoinForm();
+  const { device } = await launchOnJoinForm();
 
   await submitJoinForm(password, repeatedPassword);
 
@@ -39,7 +39,7 @@ test.each([
 });
 
 test('the chosen password signs in afterwards', async () => {
-  const { email } = await launchToJoinForm();
+  const { email } = await launchOnJoinForm();
   await submitJoinForm();
   await signOut();
 
@@ -49,7 +49,7 @@ test('the chosen password signs in afterwards', async () => {
 });
 
 test('a lost response still signs the resident in', async () => {
-  const { device } = await launchToJoinForm();
+  const { device } = await launchOnJoinForm();
   device.http.loseResponses(/acceptInvitation/);
 
   await submitJoinForm();
@@ -58,7 +58,7 @@ test('a lost response still signs the resident in', async () => {
 });
 
 test('a retry signs in when the connection was lost after the password was set', async () => {
-  const { device } = await launchToJoinForm();
+  const { device } = await launchOnJoinForm();
   device.http.loseResponses(/acceptInvitation/);
   device.http.failRequests(/signInWithPassword/);
   await submitJoinForm();
@@ -72,7 +72,7 @@ test('a retry signs in when the connection was lost after the password was set',
 });
 
 test('an offline attempt keeps the form and leaves the invitation unused', async () => {
-  const { device, token } = await launchToJoinForm();
+  const { device, token } = await launchOnJoinForm();
   await device.goOffline();
 
   await submitJoinForm();
@@ -83,7 +83,7 @@ test('an offline attempt keeps the form and leaves the invitation unused', async
 });
 
 test('an invitation that another call is accepting says to try again', async () => {
-  const { token } = await launchToJoinForm();
+  const { token } = await launchOnJoinForm();
   await updateDocument(`invitations/${token}`, { leaseExpiresAt: new Date(Date.now() + 600_000) });
 
   await submitJoinForm();
@@ -92,7 +92,7 @@ test('an invitation that another call is accepting says to try again', async () 
 });
 
 test('an invitation that expires while its form is open is no longer valid', async () => {
-  const { token } = await launchToJoinForm();
+  const { token } = await launchOnJoinForm();
   await updateDocument(`invitations/${token}`, { expiresAt: new Date(0) });
 
   await submitJoinForm();

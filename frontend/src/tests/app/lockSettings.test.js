@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createResidentAccount } from '../support/emulators';
-import { launchToOptIn, launchWithLockEnabled, PASSWORD_NOTICE } from '../support/lockActions';
+import { launchOnOptIn, launchWithLockEnabled, PASSWORD_NOTICE } from '../support/lockActions';
 import {
   findBalanceCard,
   launchSignedIn,
@@ -19,14 +19,14 @@ async function pressToggle(device, promptResult) {
 }
 
 test('the opt-in names the sensor and precedes the Dashboard', async () => {
-  await launchToOptIn('face');
+  await launchOnOptIn('face');
 
   expect(screen.getByText('Unlock with face recognition')).toBeOnTheScreen();
   expect(screen.queryByTestId('tab-bar')).toBeNull();
 });
 
 test('a declined opt-in is not offered at the next sign-in', async () => {
-  const { account } = await launchToOptIn();
+  const { account } = await launchOnOptIn();
   await pressControl('Not now');
   await signOut();
 
@@ -45,7 +45,7 @@ test('another resident on the same phone gets an opt-in of their own', async () 
 });
 
 test('a failed prompt does not enable the lock', async () => {
-  const { device } = await launchToOptIn();
+  const { device } = await launchOnOptIn();
   device.biometrics.queueResults('failed');
 
   await pressControl('Turn on');
@@ -55,7 +55,7 @@ test('a failed prompt does not enable the lock', async () => {
 });
 
 test('a flag that cannot be stored is reported', async () => {
-  const { device } = await launchToOptIn();
+  const { device } = await launchOnOptIn();
   device.secureStorage.setWriteFailure(true);
 
   await pressControl('Turn on');
@@ -73,7 +73,7 @@ test('the toggle is hidden on a phone without biometrics', async () => {
 });
 
 test('the toggle enables the lock', async () => {
-  const { device } = await launchToOptIn();
+  const { device } = await launchOnOptIn();
   await pressControl('Not now');
 
   await pressToggle(device, 'success');

@@ -49,7 +49,7 @@ function performGesture(testId, events) {
   return act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-function swipe(translationX) {
+function swipePager(translationX) {
   return performGesture('pager-swipe', [{ translationX: 0 }, { translationX, velocityX: 0 }]);
 }
 
@@ -82,7 +82,7 @@ test.each([
   async ({ isRightToLeft, translationX, counter }) => {
     await renderViewer({ initialIndex: 1, isRightToLeft });
 
-    await swipe(translationX);
+    await swipePager(translationX);
 
     expect(screen.getByText(counter)).toBeOnTheScreen();
   },
@@ -138,7 +138,7 @@ test('a drag on a zoomed photo does not change the photo', async () => {
   await loadPhoto();
   await toggleZoomWithScreenReader();
 
-  await swipe(-400);
+  await swipePager(-400);
 
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ const { createResidentClient } = globalThis.loadDevModule('testing/functionClien
 
 const PENDING_NOTICE = /The deletion of your data is pending/;
 
-async function launchToDeletion(account) {
+async function launchOnDeletion(account) {
   const device = await launchSignedIn(account);
   await openTab('Settings');
   await pressControl('Delete my data');
@@ -29,7 +29,7 @@ async function confirmDeletion() {
 }
 
 async function deleteAccount(account) {
-  await launchToDeletion(account);
+  await launchOnDeletion(account);
   await confirmDeletion();
   await screen.findByText(PENDING_NOTICE);
 }
@@ -57,7 +57,7 @@ test('Settings opens the privacy notice in the current language', async () => {
 });
 
 test('the confirmation gives the erasure date and what the manager keeps', async () => {
-  await launchToDeletion(await createResidentAccount());
+  await launchOnDeletion(await createResidentAccount());
 
   await pressControl('Request deletion');
 
@@ -69,7 +69,7 @@ test('the confirmation gives the erasure date and what the manager keeps', async
 });
 
 test('a cancelled confirmation sends no request', async () => {
-  const device = await launchToDeletion(await createResidentAccount());
+  const device = await launchOnDeletion(await createResidentAccount());
   await pressControl('Request deletion');
 
   await pressDialogButton('Cancel');
@@ -90,7 +90,7 @@ test('a confirmed request is recorded and signs the resident out', async () => {
 });
 
 test('a lost response still signs the resident out', async () => {
-  const device = await launchToDeletion(await createResidentAccount());
+  const device = await launchOnDeletion(await createResidentAccount());
   device.http.loseResponses(/requestDataDeletion/);
 
   await confirmDeletion();
@@ -99,7 +99,7 @@ test('a lost response still signs the resident out', async () => {
 });
 
 test('an offline request needs a connection, and succeeds once it returns', async () => {
-  const device = await launchToDeletion(await createResidentAccount());
+  const device = await launchOnDeletion(await createResidentAccount());
   await device.goOffline();
   await confirmDeletion();
   await screen.findByText('Needs a connection');

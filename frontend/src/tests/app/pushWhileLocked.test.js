@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   answerPrompt,
-  launchToOptIn,
+  launchOnOptIn,
   launchWithLockEnabled,
   OVER_LOCK_TIMEOUT_MS,
   waitUntilLocked,
@@ -22,7 +22,7 @@ const COVERED = { includeHiddenElements: true };
 test('the permission explanation waits until the biometric opt-in is answered', async () => {
   const device = createTestDevice();
   device.push.setPermissionStatus('undetermined');
-  await launchToOptIn('fingerprint', device);
+  await launchOnOptIn('fingerprint', device);
   await screen.findByTestId('balance-card', COVERED);
   expect(screen.queryByTestId('dialog', COVERED)).toBeNull();
 

@@ -7,7 +7,7 @@ export const LOCK_TITLE = 'Dwira is locked';
 export const PASSWORD_NOTICE = 'Enter your password to unlock Dwira.';
 
 /** Signs a new account in on a phone that has biometrics. Resolves to `{ account, device }`. */
-export async function launchToOptIn(kind = 'fingerprint', device = createTestDevice()) {
+export async function launchOnOptIn(kind = 'fingerprint', device = createTestDevice()) {
   const account = await createAccountInArrears();
   device.biometrics.setAvailability({ isAvailable: true, kind });
   await device.launch();
@@ -16,9 +16,9 @@ export async function launchToOptIn(kind = 'fingerprint', device = createTestDev
   return { account, device };
 }
 
-/** Like launchToOptIn, and accepts. Later prompts are interrupted unless a result is queued. */
+/** Like launchOnOptIn, and accepts. Later prompts are interrupted unless a result is queued. */
 export async function launchWithLockEnabled() {
-  const { account, device } = await launchToOptIn();
+  const { account, device } = await launchOnOptIn();
   await pressControl('Turn on');
   await findBalanceCard();
   device.biometrics.setPromptHandler(() => 'interrupted');
