@@ -26,7 +26,6 @@ export function createPushFake({
     permissionRequestCount: 0,
     token,
     isRegistered: false,
-    residentId: null,
     pendingOpenPayload: null,
   };
   const tokenHandlers = createListenerSet();
@@ -54,9 +53,8 @@ export function createPushFake({
       state.isRegistered = false;
       state.pendingOpenPayload = null;
     },
-    setResidentId(residentId) {
-      state.residentId = residentId;
-    },
+    /** The real service uses the id to filter system banners, which this fake does not show. */
+    setResidentId() {},
     onTokenChange: tokenHandlers.subscribe,
     onReceive: receiveHandlers.subscribe,
     onOpen(handler) {
@@ -66,7 +64,6 @@ export function createPushFake({
     },
 
     // Scripting and inspection. The real service has none of these.
-    getResidentId: () => state.residentId,
     getToken: () => state.token,
     isRegistered: () => state.isRegistered,
     getPermissionRequestCount: () => state.permissionRequestCount,

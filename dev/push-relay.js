@@ -6,7 +6,7 @@ export function startPushRelay({ gatewayUrl, token, onPush, intervalMs = 1000 })
   const startTime = Date.now();
   const relayedIds = new Set();
   let isStopped = false;
-  let timer;
+  let timerId;
 
   async function fetchPushes() {
     try {
@@ -21,7 +21,7 @@ export function startPushRelay({ gatewayUrl, token, onPush, intervalMs = 1000 })
   async function pollGateway() {
     const pushes = await fetchPushes();
     if (isStopped) return;
-    timer = setTimeout(pollGateway, intervalMs);
+    timerId = setTimeout(pollGateway, intervalMs);
     for (const { id, receivedAt, title, message, payload } of pushes) {
       if (receivedAt < startTime || relayedIds.has(id)) continue;
       relayedIds.add(id);
@@ -32,6 +32,6 @@ export function startPushRelay({ gatewayUrl, token, onPush, intervalMs = 1000 })
   pollGateway();
   return () => {
     isStopped = true;
-    clearTimeout(timer);
+    clearTimeout(timerId);
   };
 }
