@@ -10,8 +10,8 @@ import {
 } from '../support/incidentActions';
 import {
   createAccountInArrears,
+  expectArrearsBalance,
   fillField,
-  findBalanceCard,
   launchSignedIn,
   pressControl,
   waitUntilCached,
@@ -58,7 +58,7 @@ test('acceptance check 10: offline, cached data shows and incident submit is blo
 
   await device.launch();
 
-  expect((await findBalanceCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
+  await expectArrearsBalance();
   expect(await screen.findByText(/^Offline – showing data from /)).toBeOnTheScreen();
 
   await openIncidentForm();

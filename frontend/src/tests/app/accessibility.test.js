@@ -16,6 +16,7 @@ import {
   pressControl,
   pressText,
   submitSignIn,
+  waitUntilLoaded,
 } from '../support/userActions';
 
 const CONTROL_ROLE = /^(button|checkbox|link|radio|switch|tab|imagebutton)$/;
@@ -36,7 +37,7 @@ function findUnidentifiedControls() {
 }
 
 async function expectIdentifiedControls() {
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitUntilLoaded();
   expect(findUnidentifiedControls()).toEqual([]);
 }
 

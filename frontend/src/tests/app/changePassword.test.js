@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createResidentAccount } from '../support/emulators';
 import {
   fillField,
-  launchSignedIn,
+  launchOnSettings,
   openTab,
   pressControl,
   signOut,
@@ -14,8 +14,7 @@ const SUCCESS_MESSAGE = 'Your password has been changed';
 
 async function launchOnForm() {
   const account = await createResidentAccount();
-  const device = await launchSignedIn(account);
-  await openTab('Settings');
+  const device = await launchOnSettings(account);
   await pressControl('Change password');
   return { account, device };
 }

@@ -169,7 +169,7 @@ describe('the month range', () => {
   });
 });
 
-test('a month of 1,000 expenses renders about a screenful of rows', async () => {
+test('a month of 1,000 expenses renders only the initial window of rows', async () => {
   await launchOnExpenses(Array.from({ length: 1000 }, () => ({ amountCents: 100 })));
 
   await screen.findByText('1000 expenses');

@@ -114,7 +114,7 @@ test('a charge links to the whole balance when other charges are unpaid', async 
   expect((await findAmountCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
 });
 
-test('a charge due in 31 days can be paid, and is said to be outside the balance', async () => {
+test('a charge due in 31 days can be paid, and is labelled as outside the balance', async () => {
   await launchWithLedger({ charges: [{ ...DUE_CHARGE, dueDate: getDateFromToday(31) }] });
 
   await openFromCharge();

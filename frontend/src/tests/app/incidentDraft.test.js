@@ -111,7 +111,7 @@ test('recovered photos are capped at four', async () => {
   await waitFor(() => expect(device.photos.storedPhotos.size).toBe(4));
 });
 
-test('a photo whose file is gone is dropped with a message when the form opens', async () => {
+test('a photo whose file is missing is dropped with a message when the form opens', async () => {
   const { device } = await launchWithFilledForm({ photoCount: 2 });
   await device.photos.deletePhoto([...device.photos.storedPhotos.keys()][0]);
 
@@ -122,7 +122,7 @@ test('a photo whose file is gone is dropped with a message when the form opens',
   expect(screen.getByText(/^A photo is no longer on this phone/)).toBeOnTheScreen();
 });
 
-test('a photo whose file is gone stops the submission with a message', async () => {
+test('a photo whose file is missing stops the submission with a message', async () => {
   const { device } = await launchWithFilledForm({ photoCount: 1 });
   await device.photos.deleteAllPhotos();
 

@@ -143,7 +143,7 @@ test('the progress names the photo being uploaded, and the form is locked', asyn
   expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeDisabled();
 });
 
-test('a damaged photo is named', async () => {
+test('a corrupt photo is named', async () => {
   const { device } = await launchWithFilledForm({ photoCount: 1 });
   await pickPhotos(device, { jpegBase64: 'AAAA' });
 
@@ -152,7 +152,7 @@ test('a damaged photo is named', async () => {
   expect(await screen.findByText(/^Photo 2 is damaged/)).toBeOnTheScreen();
 });
 
-test('removing the damaged photo removes its message', async () => {
+test('removing the corrupt photo removes its message', async () => {
   const { device } = await launchWithFilledForm();
   await pickPhotos(device, { jpegBase64: 'AAAA' });
   await pickPhotos(device, { photoCount: 1 });

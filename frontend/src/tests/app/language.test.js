@@ -5,18 +5,15 @@ import { createResidentAccount, readDocument } from '../support/emulators';
 import { tapPush } from '../support/notificationActions';
 import { createTestDevice } from '../support/testDevice';
 import {
+  chooseLanguage,
   findTab,
+  launchOnSettings,
   launchSignedIn,
   openTab,
   pressControl,
   signOut,
   submitSignIn,
 } from '../support/userActions';
-
-async function chooseLanguage(languageName) {
-  await pressControl(/Language|Langue/);
-  await pressControl(languageName, 'radio');
-}
 
 function expectStoredLocale(account, locale) {
   return waitFor(async () =>
@@ -112,8 +109,7 @@ test('a direction that fails to apply causes one reload, not a loop', async () =
 });
 
 test('the dark appearance applies and outlasts a restart', async () => {
-  const device = await launchSignedIn(await createResidentAccount());
-  await openTab('Settings');
+  const device = await launchOnSettings(await createResidentAccount());
   await pressControl(/Appearance/);
   await pressControl('Dark', 'radio');
 

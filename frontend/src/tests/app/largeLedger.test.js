@@ -32,7 +32,7 @@ async function launchWithLargeLedger() {
   await launchSignedIn(account, device);
 }
 
-test('a history of 1,200 payments renders about a screenful of rows at first', async () => {
+test('a history of 1,200 payments renders only the initial window of rows', async () => {
   await launchWithLargeLedger();
 
   await openTab('Payments');
@@ -41,7 +41,7 @@ test('a history of 1,200 payments renders about a screenful of rows at first', a
   expect(screen.getAllByTestId('payment-row').length).toBeLessThan(MAX_INITIAL_ROW_COUNT);
 });
 
-test('a statement of 3,600 charges renders about a screenful of rows at first', async () => {
+test('a statement of 3,600 charges renders only the initial window of rows', async () => {
   await launchWithLargeLedger();
 
   await pressControl('Statement');

@@ -14,7 +14,7 @@ const findHiddenBalanceCard = () =>
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a launch hides the Dashboard from sight and from screen readers', async () => {
+test('a launch hides the Dashboard visually and from screen readers', async () => {
   const { device } = await launchWithLockEnabled();
 
   await device.launch();

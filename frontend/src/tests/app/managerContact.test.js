@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createResidentAccount, getDateFromToday } from '../support/emulators';
 import {
   createAccountWithCharges,
+  launchOnSettings,
   launchSignedIn,
-  openTab,
   pressControl,
 } from '../support/userActions';
 
@@ -11,8 +11,7 @@ const MANAGER_EMAIL = 'karim@example.com';
 
 async function openContactSheet(buildingOverrides) {
   const building = { managerEmail: MANAGER_EMAIL, ...buildingOverrides };
-  const device = await launchSignedIn(await createResidentAccount({ building }));
-  await openTab('Settings');
+  const device = await launchOnSettings(await createResidentAccount({ building }));
   await pressControl(/Karim Alaoui/);
   return device;
 }

@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createResidentAccount, readDocument } from '../support/emulators';
-import { launchSignedIn, openTab, pressControl } from '../support/userActions';
+import { launchOnSettings, pressControl } from '../support/userActions';
 
 const SAVE_REQUEST = /:commit.*"notify/;
 
-async function openSettings() {
+async function launchWithToggles() {
   const account = await createResidentAccount();
-  const device = await launchSignedIn(account);
-  await openTab('Settings');
+  const device = await launchOnSettings(account);
   return { account, device };
 }
 
@@ -16,7 +15,7 @@ test.each([
   ['Payment confirmations', 'notifyPayments'],
   ['Incident updates', 'notifyIncidents'],
 ])('the toggle "%s" saves %s', async (name, flagName) => {
-  const { account } = await openSettings();
+  const { account } = await launchWithToggles();
 
   await pressControl(name, 'switch');
 
@@ -27,7 +26,7 @@ test.each([
 });
 
 test('a toggle moves before the server responds', async () => {
-  const { device } = await openSettings();
+  const { device } = await launchWithToggles();
   device.http.stallRequests(SAVE_REQUEST);
 
   await pressControl('Incident updates', 'switch');
@@ -37,7 +36,7 @@ test('a toggle moves before the server responds', async () => {
 });
 
 test('a failed save reverts the toggle and says why', async () => {
-  const { device } = await openSettings();
+  const { device } = await launchWithToggles();
   device.http.failRequests(SAVE_REQUEST);
 
   await pressControl('Incident updates', 'switch');

@@ -5,7 +5,7 @@ import { manager } from '../support/emulators';
 import { createTestDevice } from '../support/testDevice';
 import {
   createAccountInArrears,
-  findBalanceCard,
+  expectArrearsBalance,
   launchSignedIn,
   pressControl,
   submitSignIn,
@@ -15,10 +15,6 @@ import {
 const OFFLINE_BANNER = /Offline – showing data from/;
 const FIRESTORE_REQUEST = /:8080\//;
 const CHARGES_REQUEST = /"collectionId":"charges"/;
-
-async function expectArrearsBalance() {
-  expect((await findBalanceCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
-}
 
 afterEach(() => jest.restoreAllMocks());
 

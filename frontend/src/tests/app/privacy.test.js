@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { QUERY_CACHE_KEY } from '../../config/storageKeys';
 import { createResidentAccount, getDateFromToday, readDocument } from '../support/emulators';
 import {
+  launchOnSettings,
   launchSignedIn,
-  openTab,
   pressControl,
   pressDialogButton,
   submitSignIn,
@@ -17,8 +17,7 @@ const { createResidentClient } = globalThis.loadDevModule('testing/functionClien
 const PENDING_NOTICE = /The deletion of your data is pending/;
 
 async function launchOnDeletion(account) {
-  const device = await launchSignedIn(account);
-  await openTab('Settings');
+  const device = await launchOnSettings(account);
   await pressControl('Delete my data');
   return device;
 }
@@ -48,8 +47,7 @@ function waitUntilCacheCleared(device) {
 }
 
 test('Settings opens the privacy notice in the current language', async () => {
-  const device = await launchSignedIn(await createResidentAccount());
-  await openTab('Settings');
+  const device = await launchOnSettings(await createResidentAccount());
 
   await pressControl('Privacy notice', 'link');
 

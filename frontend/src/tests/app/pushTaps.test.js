@@ -11,8 +11,8 @@ import {
 import { createTestDevice } from '../support/testDevice';
 import {
   findBalanceCard,
+  launchOnSettings,
   launchSignedIn,
-  openTab,
   pressControl,
   submitSignIn,
   waitUntilCached,
@@ -41,7 +41,7 @@ test('a tap opens a target that is newer than the cache, and marks the item read
   await waitUntilRead(item);
 });
 
-test('a tap with the app closed opens its target, with a way back', async () => {
+test('a tap with the app closed opens its target, with a Back button', async () => {
   const account = await createResidentAccount();
   const device = await launchSignedIn(account);
   await waitUntilCached(device, 'hasMalformedCharge');
@@ -123,8 +123,7 @@ test('a push whose notification was deleted shows "Not found"', async () => {
 
 test('a tap closes the sheet that is open on the previous screen', async () => {
   const account = await createResidentAccount();
-  const device = await launchSignedIn(account);
-  await openTab('Settings');
+  const device = await launchOnSettings(account);
   await pressControl(/Language/);
 
   await tapPush(device, { residentId: account.resident.id });

@@ -10,7 +10,7 @@ import {
 } from '../support/emulators';
 import {
   createAccountInArrears,
-  findBalanceCard,
+  expectArrearsBalance,
   launchSignedIn,
   pressText,
   signOut,
@@ -87,7 +87,7 @@ test('a 503 from Firebase Auth at launch keeps the resident signed in', async ()
 
   await device.launch();
 
-  expect((await findBalanceCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
+  await expectArrearsBalance();
   expect(getStoredText()).toContain('refreshToken');
 });
 

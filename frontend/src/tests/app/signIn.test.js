@@ -8,7 +8,13 @@ import {
   writeDocuments,
 } from '../support/emulators';
 import { createTestDevice } from '../support/testDevice';
-import { fillField, findBalanceCard, pressControl, submitSignIn } from '../support/userActions';
+import {
+  chooseLanguage,
+  fillField,
+  findBalanceCard,
+  pressControl,
+  submitSignIn,
+} from '../support/userActions';
 
 const SIGN_IN_REQUEST = /signInWithPassword/;
 const WAIT_MESSAGE = /Too many attempts. Try again in \d+ seconds/;
@@ -101,7 +107,7 @@ describe('after auth/too-many-requests', () => {
   });
 });
 
-test('an account without a resident is told so and keeps no Firebase user', async () => {
+test('an account without a resident gets an explanation and keeps no Firebase user', async () => {
   await deleteDocument(`residents/${account.resident.id}`);
 
   await submitSignIn(account);
@@ -110,7 +116,7 @@ test('an account without a resident is told so and keeps no Firebase user', asyn
   expect([...device.storage.items.keys()].join()).not.toContain('firebase:authUser');
 });
 
-test('an account that two residents share is told so', async () => {
+test('an account that two residents share gets an explanation', async () => {
   await writeDocuments({ residents: [buildResident({ authUserId: account.resident.authUserId })] });
 
   await submitSignIn(account);
@@ -118,7 +124,7 @@ test('an account that two residents share is told so', async () => {
   expect(await screen.findByText(/linked to more than one resident/)).toBeOnTheScreen();
 });
 
-test('a disabled account is told so', async () => {
+test('a disabled account gets an explanation', async () => {
   await updateAuthUser(account.resident.authUserId, { disabled: true });
 
   await submitSignIn(account);
@@ -128,8 +134,7 @@ test('a disabled account is told so', async () => {
 
 test('the reset mail is requested in the chosen language', async () => {
   await fillField('Email', account.email);
-  await pressControl(/Language/);
-  await pressControl('Nederlands', 'radio');
+  await chooseLanguage('Nederlands');
 
   await pressControl('Wachtwoord vergeten?');
   await pressControl('Link versturen');

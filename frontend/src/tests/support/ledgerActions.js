@@ -8,7 +8,7 @@ import {
   getDateFromToday,
   writeDocuments,
 } from './emulators';
-import { launchSignedIn, openTab, pressControl } from './userActions';
+import { launchSignedIn, openTab, pressControl, waitUntilLoaded } from './userActions';
 
 export const { extractPdfText } = globalThis.loadDevModule('testing/pdfText.js');
 
@@ -58,7 +58,7 @@ export async function launchOnPayments(account) {
 export async function openPaymentDetail() {
   await pressControl(/12 December/);
   await screen.findByTestId('payment-allocations');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitUntilLoaded();
 }
 
 /** Signs `account` in, and resolves to the device on the payment of 12 December. */

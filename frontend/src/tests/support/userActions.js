@@ -43,6 +43,12 @@ export async function submitSignIn({ email, password }) {
   await pressControl('Sign in');
 }
 
+/** Opens the language sheet from an English or French screen, and selects `languageName`. */
+export async function chooseLanguage(languageName) {
+  await pressControl(/Language|Langue/);
+  await pressControl(languageName, 'radio');
+}
+
 export async function signOut() {
   await openTab('Settings');
   await pressControl('Sign out');
@@ -55,12 +61,24 @@ export async function findBalanceCard() {
   return within(await screen.findByTestId('balance-card'));
 }
 
+/** Waits until no skeleton or spinner is on the screen. */
+export function waitUntilLoaded() {
+  return waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+}
+
 /** Launches the app on `device`, signs `account` in, and resolves to `device` on the Dashboard. */
 export async function launchSignedIn(account, device = createTestDevice()) {
   await device.launch();
   await submitSignIn(account);
   await screen.findByTestId('tab-bar');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitUntilLoaded();
+  return device;
+}
+
+/** Signs `account` in, and resolves to the device on the Settings tab. */
+export async function launchOnSettings(account) {
+  const device = await launchSignedIn(account);
+  await openTab('Settings');
   return device;
 }
 
@@ -93,4 +111,9 @@ export function createAccountInArrears(accountOverrides) {
     ],
     accountOverrides,
   );
+}
+
+/** Asserts that the Dashboard shows the balance of createAccountInArrears. */
+export async function expectArrearsBalance() {
+  expect((await findBalanceCard()).getByText('1,700.00 MAD')).toBeOnTheScreen();
 }
