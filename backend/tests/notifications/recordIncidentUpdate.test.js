@@ -37,7 +37,7 @@ test('a status change with a note creates one item with both', async () => {
   expect(await readInbox(resident)).toMatchObject([
     {
       type: 'incident_update',
-      title: 'Report resolved',
+      title: 'Incident resolved',
       body: '\u2068Leak\u2069\nManager’s note: \u2068Done\u2069',
       targetType: 'incident',
       targetId: reference.id,
@@ -51,7 +51,7 @@ test('a note without a status change creates an item and no timeline entry', asy
 
   await recordIncidentUpdate.run(await updateIncident({ managerNote: 'Plumber on Monday' }));
 
-  expect(await readInbox(resident)).toMatchObject([{ title: 'New note on your report' }]);
+  expect(await readInbox(resident)).toMatchObject([{ title: 'New note on your incident' }]);
   expect(await readTimeline(reference)).toEqual([]);
 });
 
