@@ -32,13 +32,17 @@ export async function createDueReminders(businessDate) {
 
   // Most units share a due date, so one scan of the residents replaces a query for each unit.
   const residentCollection = getAdminFirestore().collection('residents');
+  const buildingsById = new Map();
   let createdCount = 0;
   for await (const residents of readValidPages(residentSchema, residentCollection)) {
     const recipients = residents.filter(
       (resident) =>
         isRecipient(resident) && resident.notifyReminders && chargesByUnit.has(resident.unitId),
     );
-    const currencies = await loadUnitCurrencies(recipients.map((resident) => resident.unitId));
+    const currencies = await loadUnitCurrencies(
+      recipients.map((resident) => resident.unitId),
+      buildingsById,
+    );
     const items = recipients.flatMap((resident) => {
       const currency = currencies.get(resident.unitId);
       return chargesByUnit

@@ -11,15 +11,21 @@ async function loadDocumentsById(collectionName, schema, documentIds) {
   return new Map(documents.map((document) => [document.id, document]));
 }
 
-/** Returns a map from each of `unitIds` to its building's currency, in two requests. */
-export async function loadUnitCurrencies(unitIds) {
+/**
+ * Returns a map from each of `unitIds` to its building's currency, in at most two requests. A
+ * caller with several pages passes one `buildingsById` to all, so that each building is read once.
+ */
+export async function loadUnitCurrencies(unitIds, buildingsById = new Map()) {
   const units = await loadDocumentsById('units', unitSchema, unitIds);
-  const buildingIds = [...units.values()].map((unit) => unit.buildingId);
-  const buildings = await loadDocumentsById('buildings', buildingSchema, buildingIds);
+  const unreadBuildingIds = [...units.values()]
+    .map((unit) => unit.buildingId)
+    .filter((buildingId) => !buildingsById.has(buildingId));
+  const buildings = await loadDocumentsById('buildings', buildingSchema, unreadBuildingIds);
+  buildings.forEach((building) => buildingsById.set(building.id, building));
   return new Map(
     unitIds.map((unitId) => [
       unitId,
-      buildings.get(units.get(unitId)?.buildingId)?.currency ?? DEFAULT_CURRENCY,
+      buildingsById.get(units.get(unitId)?.buildingId)?.currency ?? DEFAULT_CURRENCY,
     ]),
   );
 }
