@@ -9,10 +9,22 @@ function getLineHeight({ lineHeight }, maxFontSizeMultiplier) {
   return lineHeight * Math.min(1, maxFontSizeMultiplier / PixelRatio.getFontScale());
 }
 
-/** `variant` is a key of the typography. `color` is a colour token; `tone` takes precedence. */
-export function AppText({ variant = 'body', color, tone, isCentered, style, ...textProps }) {
+/**
+ * `variant` is a key of the typography. `color` is a colour token; `tone` takes precedence.
+ * `isFreeText` marks text that a person typed, whose direction can differ from the app's.
+ */
+export function AppText({
+  variant = 'body',
+  color,
+  tone,
+  isCentered,
+  isFreeText,
+  style,
+  ...textProps
+}) {
   const { colors, typography, isRightToLeft } = useTheme();
   const defaultColor = HEADING_VARIANTS.includes(variant) ? 'heading' : 'body';
+  const appDirection = isRightToLeft ? 'rtl' : 'ltr';
 
   return (
     <Text
@@ -23,7 +35,7 @@ export function AppText({ variant = 'body', color, tone, isCentered, style, ...t
           lineHeight: getLineHeight(typography[variant], textProps.maxFontSizeMultiplier),
           // React Native mirrors "left" in a right-to-left layout.
           textAlign: isCentered ? 'center' : 'left',
-          writingDirection: isRightToLeft ? 'rtl' : 'ltr',
+          writingDirection: isFreeText ? 'auto' : appDirection,
         },
         style,
       ]}

@@ -4,14 +4,17 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const MIN_TEXT_WIDTH = 92;
+const MIN_TEXT_WIDTH = 110;
+const MIN_WINDOW_WIDTH_FOR_ICON_AND_AMOUNT = 350;
 
 /**
  * A row of a RowGroup or GroupedList. `amount` and `trailing` stack at the end, and move under
  * the title when the text is too large for one line. `isVoid` strikes the amount through.
+ * In a narrow window a row with an amount omits `leading`, unless `isLeadingRequired`.
  */
 export function ListRow({
   leading,
+  isLeadingRequired,
   title,
   titleVariant = 'bodyStrong',
   tone,
@@ -23,11 +26,12 @@ export function ListRow({
   ...touchProps
 }) {
   const Container = touchProps.onPress ? Touchable : View;
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = Boolean(amount) && width / fontScale < MIN_WINDOW_WIDTH_FOR_ICON_AND_AMOUNT;
 
   return (
     <Container style={styles.row} {...touchProps}>
-      {leading}
+      {(isLeadingRequired || !isNarrow) && leading}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant={titleVariant} color="heading" tone={tone}>

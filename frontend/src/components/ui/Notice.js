@@ -13,10 +13,15 @@ const ICON_BY_TONE = {
 };
 
 /** An inline message. A "danger" notice is announced by screen readers. */
-export function Notice({ tone = 'gold', icon, title, message, actionLabel, onAction }) {
+export function Notice({ tone = 'gold', icon, title, message, isFreeText, actionLabel, onAction }) {
   const { fill, border } = useTheme().colors.tones[tone];
   const textTone = tone === 'gold' ? undefined : tone;
-  const messageProps = { variant: title ? 'body' : 'secondary', tone: textTone, children: message };
+  const messageProps = {
+    variant: title ? 'body' : 'secondary',
+    tone: textTone,
+    isFreeText,
+    children: message,
+  };
 
   return (
     <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>

@@ -37,6 +37,7 @@ export function NextDueCard({ charges }) {
             </AppText>
           </View>
         }
+        isLeadingRequired
         title={t('dashboard.nextDue')}
         subtitle={
           dayCount === 0 ? t('dashboard.today') : t('dashboard.inDays', { count: dayCount })

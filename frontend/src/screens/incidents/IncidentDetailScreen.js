@@ -45,13 +45,13 @@ function IncidentDetail({ incident }) {
     <ScrollContent footer={<AskManagerButton itemType="incident" itemLabel={itemLabel} />}>
       <Card testID="incident-summary" style={styles.summary}>
         <SplitRow style={styles.titleRow}>
-          <AppText role="heading" variant="section" style={styles.title}>
+          <AppText role="heading" variant="section" isFreeText style={styles.title}>
             {title}
           </AppText>
           <IncidentBadge status={incident.status} />
         </SplitRow>
         {Boolean(incident.description) && (
-          <AppText color="secondary" selectable>
+          <AppText color="secondary" isFreeText selectable>
             {incident.description}
           </AppText>
         )}
@@ -62,6 +62,7 @@ function IncidentDetail({ incident }) {
           icon="chatbubble-ellipses-outline"
           title={managerName ? t('incidents.noteFrom', { managerName }) : t('incidents.note')}
           message={incident.managerNote}
+          isFreeText
         />
       )}
       <View>

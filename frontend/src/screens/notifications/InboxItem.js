@@ -35,7 +35,7 @@ export function InboxItem({ item, currentTime, onPress }) {
               variant="secondary"
               color="secondary"
               numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}
-              style={item.type === 'announcement' && styles.managerText}
+              isFreeText={item.type === 'announcement'}
             >
               {isPreview ? item.body.replace(/\s*\n\s*/g, ' ') : item.body}
             </AppText>
@@ -61,7 +61,6 @@ const createStyles = ({ colors }) =>
     },
     unreadCard: { borderColor: colors.goldBorder, backgroundColor: colors.selected },
     text: { flex: 1, gap: space.xxs },
-    managerText: { writingDirection: 'auto' },
     age: { marginTop: space.xxs },
     unreadDot: {
       width: 10,

@@ -49,7 +49,7 @@ function NotificationText({ notification }) {
         {Boolean(body) && (
           <>
             <Divider />
-            <AppText selectable style={styles.body}>
+            <AppText isFreeText selectable>
               {body}
             </AppText>
           </>
@@ -63,6 +63,4 @@ const styles = StyleSheet.create({
   card: { gap: space.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   titles: { flex: 1, gap: space.xxs },
-  // The manager writes in one language, which need not have the direction of the layout.
-  body: { writingDirection: 'auto' },
 });
