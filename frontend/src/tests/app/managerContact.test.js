@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { createResidentAccount, getDateFromToday } from '../support/emulators';
+import {
+  buildExpense,
+  buildIncident,
+  buildPayment,
+  createResidentAccount,
+  getDateFromToday,
+  writeDocuments,
+} from '../support/emulators';
 import {
   createAccountWithCharges,
   launchOnSettings,
   launchSignedIn,
+  openTab,
   pressControl,
 } from '../support/userActions';
 
@@ -112,6 +120,28 @@ test('a question about a charge prefills the unit and the label as typed', async
     subject: 'Question about a charge – B12, Résidence Al Yasmine',
     body: expect.stringContaining(`Question about a charge: ${label}, `),
   });
+});
+
+test.each([
+  ['a payment', 'Payments', /Bank transfer/, 'REC-2027-0001'],
+  ['an expense', 'Expenses', /Stairwell cleaning/, 'Stairwell cleaning'],
+  ['an incident', 'Incidents', /Elevator stops/, 'Elevator stops between floors'],
+])('a question about %s names it', async (topic, tabName, rowName, expectedLabel) => {
+  const account = await createResidentAccount();
+  const buildingId = account.building.id;
+  await writeDocuments({
+    payments: [buildPayment({ unitId: account.unit.id, isImported: true })],
+    expenses: [buildExpense({ buildingId, date: getDateFromToday(0) })],
+    incidents: [buildIncident({ buildingId, residentId: account.resident.id })],
+  });
+  const device = await launchSignedIn(account);
+  await openTab(tabName);
+  await pressControl(rowName);
+
+  await pressControl('Ask the manager about this');
+  await pressControl('Send an email');
+
+  expect(parseOpenedEmail(device).body).toContain(`Question about ${topic}: ${expectedLabel}, `);
 });
 
 test('a question in Arabic has no isolate characters', async () => {
