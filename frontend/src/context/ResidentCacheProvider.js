@@ -1,6 +1,10 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState } from 'react';
-import { createPersistOptions, createQueryClient } from '../state/queryCache';
+import { useEffect, useState } from 'react';
+import {
+  createPersistOptions,
+  createQueryClient,
+  restartPendingReadsOnResume,
+} from '../state/queryCache';
 import { useAppStores } from './AppStateContext';
 import { useServices } from './ServicesContext';
 
@@ -12,6 +16,8 @@ export function ResidentCacheProvider({ residentId, children }) {
   const [persistOptions] = useState(() =>
     createPersistOptions({ storage, sessionStore, residentId }),
   );
+
+  useEffect(() => restartPendingReadsOnResume(queryClient), [queryClient]);
 
   return (
     <PersistQueryClientProvider

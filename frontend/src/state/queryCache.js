@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { QUERY_CACHE_KEY } from '../config/storageKeys';
 
 const STALE_TIME_MS = 60_000;
@@ -39,6 +39,21 @@ export function createQueryClient() {
     },
   });
   return queryClient;
+}
+
+/**
+ * The refetch on foreground or reconnect joins a read that is still pending, whose result is then
+ * outdated or a timeout. This restarts such reads. Returns the unsubscribe function.
+ */
+export function restartPendingReadsOnResume(queryClient) {
+  function restartPendingReads(hasResumed) {
+    if (hasResumed) queryClient.refetchQueries({ type: 'active', fetchStatus: 'fetching' });
+  }
+  const unsubscribeFunctions = [
+    focusManager.subscribe(restartPendingReads),
+    onlineManager.subscribe(restartPendingReads),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }
 
 function serializeCache(persistedClient) {

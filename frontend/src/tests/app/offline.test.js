@@ -75,6 +75,21 @@ describe('a returning resident', () => {
     expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
   });
 
+  test('gets fresh data on return, although an earlier read is still pending', async () => {
+    const endStall = device.http.stallRequests(CHARGES_REQUEST);
+    const requestCount = device.http.findRequests(CHARGES_REQUEST).length;
+    await device.leaveAndReturn();
+    await waitFor(() =>
+      expect(device.http.findRequests(CHARGES_REQUEST)).toHaveLength(requestCount + 1),
+    );
+    endStall();
+    await manager.recordPayment({ unitId: account.unit.id, amountCents: 170_000 });
+
+    await device.leaveAndReturn();
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+
   test('gets fresh data at each launch', async () => {
     await manager.recordPayment({ unitId: account.unit.id, amountCents: 170_000 });
 
