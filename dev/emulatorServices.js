@@ -5,9 +5,9 @@ import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { getFunctionsBaseUrl, PORTS, PROJECT_ID } from './addresses.js';
 
 /** Returns the app's `services`, and its `firebaseApp`, connected to the emulators on `host`. */
-export function createEmulatorServices({ host, deviceServices, authPersistence }) {
+export function createEmulatorServices({ host, deviceServices, authPersistence, appId }) {
   const firebaseClients = createFirebaseClients({
-    options: { projectId: PROJECT_ID, apiKey: 'emulator' },
+    options: { projectId: PROJECT_ID, apiKey: 'emulator', appId },
     authPersistence,
   });
   connectAuthEmulator(firebaseClients.auth, `http://${host}:${PORTS.auth}`, {

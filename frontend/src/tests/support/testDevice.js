@@ -46,11 +46,18 @@ export function createTestDevice(fakeOverrides) {
     onlineManager.setOnline(true);
     focusManager.setFocused(true);
     let isRunning = true;
-    globalThis.fetch = (...args) => (isRunning ? http.fetch(...args) : new Promise(() => {}));
+    // An earlier launch can still send the requests that waited for its stalled sign-in check.
+    // Firestore and Auth send the app id in a header, which tells the launches apart.
+    const appId = fakes.ids.createUuid();
+    globalThis.fetch = (url, options) => {
+      const senderAppId = new Headers(options?.headers).get('X-Firebase-GMPID') ?? appId;
+      return isRunning && senderAppId === appId ? http.fetch(url, options) : new Promise(() => {});
+    };
     // A stopped app has pending timers and promises, which must not reach the device.
     const setItem = async (key, value) => isRunning && fakes.storage.setItem(key, value);
     const { services, firebaseApp } = createEmulatorServices({
       host: LOOPBACK_HOST,
+      appId,
       deviceServices: { ...fakes, storage: { ...fakes.storage, setItem } },
       authPersistence: getReactNativePersistence(fakes.storage),
     });
